@@ -1,0 +1,1 @@
+export const FONTS = { semibold: "Sora_600SemiBold", bold: "Sora_700Bold" } as const;

@@ -74,3 +74,23 @@ export interface MapLabels {
   fireReport: string;
   pin: string;
 }
+
+export interface MapConfiguration {
+  theme: MapTheme;
+  /** False for a static preview: no gestures, scale bar or grid labels. */
+  isInteractive: boolean;
+  /** Camera commands, the scale bar and the attribution stay inside the insets. */
+  insets: MapInsets;
+  /** An empty string hides the attribution. */
+  attribution: string;
+  labels: MapLabels;
+}
+
+/** The page shows the whole state until the first command or gesture. */
+export type CameraCommand =
+  | { kind: "fitState" }
+  | { kind: "fitBounds"; bounds: MapBounds; maxZoom?: number }
+  /** Without `zoom`, the current zoom is kept. */
+  | { kind: "center"; position: MapPosition; zoom?: number }
+  | { kind: "zoomIn" }
+  | { kind: "zoomOut" };

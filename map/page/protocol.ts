@@ -5,42 +5,20 @@
  * of its state. Every `set*` message replaces the previous value, so resending is always safe.
  */
 import type {
-  MapBounds,
+  CameraCommand,
+  MapConfiguration,
   MapFireReport,
   MapHotspot,
-  MapInsets,
-  MapLabels,
   MapPin,
   MapPolygon,
   MapPosition,
   MapSelection,
-  MapTheme,
   MapUserPosition,
 } from "../layers/types";
 
 export type * from "../layers/types";
 
 export type MapAsset = "basemap" | "hillshade";
-
-export interface MapConfiguration {
-  theme: MapTheme;
-  /** False for a static preview: no gestures, scale bar or grid labels. */
-  isInteractive: boolean;
-  /** Camera commands, the scale bar and the attribution stay inside the insets. */
-  insets: MapInsets;
-  /** An empty string hides the attribution. */
-  attribution: string;
-  labels: MapLabels;
-}
-
-/** The page shows the whole state until the first command or gesture. */
-export type CameraCommand =
-  | { kind: "fitState" }
-  | { kind: "fitBounds"; bounds: MapBounds; maxZoom?: number }
-  /** Without `zoom`, the current zoom is kept. */
-  | { kind: "center"; position: MapPosition; zoom?: number }
-  | { kind: "zoomIn" }
-  | { kind: "zoomOut" };
 
 export type AppMessage =
   | { type: "configure"; configuration: MapConfiguration }

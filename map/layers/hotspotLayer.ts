@@ -1,0 +1,158 @@
+import * as L from "leaflet";
+import { HeatLayer } from "leaflet.heat";
+import Supercluster from "supercluster";
+
+import { COLORS } from "@/theme/colors";
+
+import { createLabelledMarker, createSvgIcon } from "./markers";
+import { buildClusterSvg, buildHotspotSvg, type HotspotKind } from "./markerSvg";
+import type { MapHotspot, MapLabels } from "./types";
+
+/** Most urgent first. A cluster is drawn as its most urgent hotspot. */
+const KINDS: HotspotKind[] = ["under6h", "under24h", "under72h", "older", "persistent"];
+
+const CLUSTER_RADIUS_PX = 44;
+const MAX_CLUSTER_ZOOM = 12;
+const TAP_RADIUS_PX = 24;
+const HOTSPOT_SIZE_PX = 24;
+const VERIFIED_HOTSPOT_SIZE_PX = 28;
+/** Below this zoom, markers would cover the heat layer. */
+const MIN_MARKER_ZOOM_WITH_HEAT = 9;
+
+const HEAT_OPTIONS = {
+  radius: 13,
+  blur: 15,
+  minOpacity: 0.25,
+  maxZoom: 10,
+  gradient: {
+    0.3: COLORS.light.hotspotUnder72h,
+    0.65: COLORS.light.hotspotUnder24h,
+    1: COLORS.light.hotspotUnder6h,
+  },
+};
+
+type HotspotIndex = Supercluster<{ hotspot: MapHotspot }, { kindIndex: number }>;
+type HotspotFeature = ReturnType<HotspotIndex["getClusters"]>[number];
+
+interface HotspotLayerOptions {
+  getLabels: () => MapLabels;
+  onHotspotTap: (hotspotId: string) => void;
+  onClusterTap: (position: L.LatLng, expansionZoom: number) => void;
+}
+
+function getHotspotKind(hotspot: MapHotspot): HotspotKind {
+  const { 3: ageBand, 4: isPersistent } = hotspot;
+  return isPersistent ? "persistent" : ageBand;
+}
+
+function buildIndex(hotspots: MapHotspot[], minZoom: number): HotspotIndex {
+  const index: HotspotIndex = new Supercluster({
+    minZoom,
+    maxZoom: MAX_CLUSTER_ZOOM,
+    radius: CLUSTER_RADIUS_PX,
+    extent: 256,
+    map: ({ hotspot }) => ({ kindIndex: KINDS.indexOf(getHotspotKind(hotspot)) }),
+    reduce: (cluster, { kindIndex }) => {
+      cluster.kindIndex = Math.min(cluster.kindIndex, kindIndex);
+    },
+  });
+  return index.load(
+    hotspots.map((hotspot) => {
+      const { 1: lat, 2: lng } = hotspot;
+      const geometry = { type: "Point" as const, coordinates: [lng, lat] };
+      return { type: "Feature", geometry, properties: { hotspot } };
+    }),
+  );
+}
+
+/** Draws clusters and hotspots, in and around the viewport only, and the optional heat layer. */
+export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
+  // The plugin's declarations extend the `Layer` of Leaflet 2, which @types/leaflet lacks.
+  const heatLayer = new HeatLayer([], HEAT_OPTIONS) as HeatLayer & L.Layer;
+  let hotspots: MapHotspot[] = [];
+  let index = buildIndex(hotspots, map.getMinZoom());
+  let markersByKey = new Map<string | number, L.Marker>();
+
+  function createMarker({ geometry, properties }: HotspotFeature): L.Marker {
+    const position = L.GeoJSON.coordsToLatLng(geometry.coordinates as [number, number]);
+    const labels = options.getLabels();
+    if ("hotspot" in properties) {
+      const { 0: id, 5: verification } = properties.hotspot;
+      const kind = getHotspotKind(properties.hotspot);
+      const size = verification === "none" ? HOTSPOT_SIZE_PX : VERIFIED_HOTSPOT_SIZE_PX;
+      return createLabelledMarker(position, labels.hotspot, {
+        icon: createSvgIcon(buildHotspotSvg(kind, verification), size),
+        zIndexOffset: -100 * KINDS.indexOf(kind),
+      }).on("click", () => options.onHotspotTap(id));
+    }
+    const kind = KINDS[properties.kindIndex] ?? "older";
+    const svg = buildClusterSvg(kind, String(properties.point_count_abbreviated));
+    const size = Math.min(52, Math.round(34 + 6 * Math.log10(properties.point_count)));
+    return createLabelledMarker(position, `${labels.cluster}: ${properties.point_count}`, {
+      icon: createSvgIcon(svg, size),
+    }).on("click", () => {
+      options.onClusterTap(position, index.getClusterExpansionZoom(properties.cluster_id));
+    });
+  }
+
+  function getVisibleFeatures(): HotspotFeature[] {
+    if (map.hasLayer(heatLayer) && map.getZoom() < MIN_MARKER_ZOOM_WITH_HEAT) return [];
+    const bounds = map.getBounds().pad(0.15);
+    return index.getClusters(
+      [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
+      map.getZoom(),
+    );
+  }
+
+  function drawMarkers() {
+    const staleMarkers = markersByKey;
+    markersByKey = new Map();
+    for (const feature of getVisibleFeatures()) {
+      const { properties } = feature;
+      const key = "hotspot" in properties ? properties.hotspot[0] : properties.cluster_id;
+      markersByKey.set(key, staleMarkers.get(key) ?? createMarker(feature).addTo(map));
+      staleMarkers.delete(key);
+    }
+    staleMarkers.forEach((marker) => marker.remove());
+  }
+
+  function drawHeat() {
+    // Industrial sites are detected daily and would outshine every fire.
+    const positions = hotspots
+      .filter((hotspot) => getHotspotKind(hotspot) !== "persistent")
+      .map(({ 1: lat, 2: lng }): L.LatLngTuple => [lat, lng]);
+    // A fixed maximum saturates the whole state in a peak week.
+    heatLayer.setOptions({ max: Math.max(1, positions.length / 250) }).setLatLngs(positions);
+  }
+
+  function setHotspots(nextHotspots: MapHotspot[]) {
+    hotspots = nextHotspots;
+    index = buildIndex(hotspots, map.getMinZoom());
+    markersByKey.forEach((marker) => marker.remove());
+    markersByKey.clear();
+    drawMarkers();
+    if (map.hasLayer(heatLayer)) drawHeat();
+  }
+
+  function setHeatVisible(isVisible: boolean) {
+    if (isVisible) {
+      drawHeat();
+      heatLayer.addTo(map);
+    } else {
+      heatLayer.remove();
+    }
+    drawMarkers();
+  }
+
+  /** Enlarged markers would overlap, so a near miss is resolved by distance instead. */
+  function findMarkerNear(position: L.LatLng): L.Marker | undefined {
+    const point = map.project(position);
+    const getDistance = (marker: L.Marker) => map.project(marker.getLatLng()).distanceTo(point);
+    return [...markersByKey.values()]
+      .filter((marker) => getDistance(marker) <= TAP_RADIUS_PX)
+      .sort((first, second) => getDistance(first) - getDistance(second))[0];
+  }
+
+  map.on("moveend", drawMarkers);
+  return { setHotspots, setHeatVisible, findMarkerNear };
+}

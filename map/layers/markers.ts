@@ -1,0 +1,48 @@
+import * as L from "leaflet";
+
+import { buildPinSvg } from "./markerSvg";
+import type { MapReportType } from "./types";
+
+const PIN_ASPECT_RATIO = 9 / 7;
+
+export function createSvgIcon(svg: string, size: number): L.DivIcon {
+  return L.divIcon({ html: svg, className: "map-marker", iconSize: [size, size] });
+}
+
+export function createPinIcon(reportType: MapReportType, width: number, isMuted = false) {
+  const height = Math.round(width * PIN_ASPECT_RATIO);
+  return L.divIcon({
+    html: buildPinSvg(reportType, isMuted),
+    className: "map-marker",
+    iconSize: [width, height],
+    iconAnchor: [width / 2, height],
+  });
+}
+
+/** Leaflet gives a marker the button role, but an accessible name only when it is an image. */
+export function createLabelledMarker(
+  position: L.LatLngExpression,
+  label: string,
+  options: L.MarkerOptions,
+): L.Marker {
+  const marker = L.marker(position, { autoPanOnFocus: false, ...options });
+  return marker.on("add", () => marker.getElement()?.setAttribute("aria-label", label));
+}
+
+/** Leaflet parses string content as HTML; an element keeps `text` as text. */
+export function createTextElement(text: string, className = ""): HTMLElement {
+  const element = L.DomUtil.create("span", className);
+  element.textContent = text;
+  return element;
+}
+
+export function createTextMarker(
+  position: L.LatLngExpression,
+  text: string,
+  className: string,
+  pane = "tooltipPane",
+): L.Marker {
+  const html = createTextElement(text, className);
+  const icon = L.divIcon({ html, className: "", iconSize: [0, 0] });
+  return L.marker(position, { icon, pane, interactive: false, keyboard: false });
+}

@@ -1,0 +1,27 @@
+/** Writes the TypeScript types and the schema limits of server/openapi.yaml into api/. */
+import { readFile, writeFile } from "node:fs/promises";
+
+import openapiTS, { astToString } from "openapi-typescript";
+import { parse } from "yaml";
+
+const HEADER = "// Generated from server/openapi.yaml by `npm run generate`. Do not edit.\n";
+
+function omitDescription(key: string, value: unknown): unknown {
+  return key === "description" && typeof value === "string" ? undefined : value;
+}
+
+async function generateApi(): Promise<void> {
+  const source = await readFile("server/openapi.yaml", "utf8");
+  const ast = await openapiTS(source, {
+    enumValues: true,
+    rootTypes: true,
+    rootTypesNoSchemaPrefix: true,
+    defaultNonNullable: false,
+  });
+  await writeFile("api/types.generated.ts", HEADER + astToString(ast));
+
+  const { schemas } = parse(source).components;
+  await writeFile("api/schemas.generated.json", `${JSON.stringify(schemas, omitDescription, 2)}\n`);
+}
+
+void generateApi();

@@ -1,6 +1,6 @@
 import * as L from "leaflet";
 import type { PMTiles } from "pmtiles";
-import { leafletLayer, type LeafletLayerOptions } from "protomaps-leaflet";
+import { leafletLayer, Static } from "protomaps-leaflet";
 
 import hillshadeBounds from "@/assets/map/hillshade.json";
 
@@ -8,25 +8,21 @@ import { BASEMAP_COLORS } from "./basemapColors";
 import { buildLabelRules, buildPaintRules } from "./basemapStyle";
 import { toLatLngBounds } from "./camera";
 import { createPane } from "./panes";
+import { createPlaceLabelLayer } from "./placeLabelLayer";
 import type { MapTheme } from "./types";
 
 const MAX_HILLSHADE_ZOOM = 10;
 
-// Fixed canvas resolutions: text must be sharp, while a phone's 3x fills would cost four times more.
-const TERRAIN_PIXEL_RATIO = 1.5;
-const LABEL_PIXEL_RATIO = 2;
+/** Terrain has soft edges. At a phone's ratio of 3, it would rasterize nine times the pixels. */
+const TERRAIN_PIXEL_RATIO = 1;
 
 export interface BasemapSources {
   archive: PMTiles;
   loadHillshadeUrl: () => Promise<string>;
 }
 
-type VectorTileLayer = ReturnType<typeof leafletLayer> & L.GridLayer;
-
 /** The library's type omits that its layer extends `L.GridLayer`. */
-function createVectorTileLayer(options: LeafletLayerOptions): VectorTileLayer {
-  return leafletLayer({ attribution: "", updateWhenIdle: false, ...options }) as VectorTileLayer;
-}
+type VectorTileLayer = ReturnType<typeof leafletLayer> & L.GridLayer;
 
 /** The image is requested on first use, which a zoomed-in preview never reaches. */
 function createHillshade(map: L.Map, loadUrl: BasemapSources["loadHillshadeUrl"]) {
@@ -44,7 +40,7 @@ function createHillshade(map: L.Map, loadUrl: BasemapSources["loadHillshadeUrl"]
 }
 
 export function createBasemapLayer(map: L.Map, { archive, loadHillshadeUrl }: BasemapSources) {
-  const labelPane = createPane(map, "placeLabels");
+  const placeLabelLayer = createPlaceLabelLayer(map);
   const group = L.layerGroup().addTo(map);
   const hillshade = createHillshade(map, loadHillshadeUrl);
 
@@ -53,20 +49,19 @@ export function createBasemapLayer(map: L.Map, { archive, loadHillshadeUrl }: Ba
     const source = { url: archive, maxDataZoom: (await archive.getHeader()).maxZoom };
     // The map can be destroyed while the header is read.
     if (!map.hasLayer(group)) return;
-    const terrain = createVectorTileLayer({
+    const terrain = leafletLayer({
       ...source,
       paintRules: buildPaintRules(colors),
       devicePixelRatio: TERRAIN_PIXEL_RATIO,
-    });
-    const labels = createVectorTileLayer({
-      ...source,
-      labelRules: buildLabelRules(colors),
-      devicePixelRatio: LABEL_PIXEL_RATIO,
-      pane: labelPane,
-    });
-    // One tile cache for both layers, so that each tile is read and decoded once.
-    labels.views = terrain.views;
-    group.clearLayers().addLayer(terrain).addLayer(labels);
+      updateWhenIdle: false,
+    }) as VectorTileLayer;
+    group.clearLayers().addLayer(terrain);
+
+    const labelRenderer = new Static({ ...source, labelRules: buildLabelRules(colors) });
+    // One tile cache for both, so that each tile is read and decoded once.
+    labelRenderer.views = terrain.views;
+    placeLabelLayer.setRenderer(labelRenderer);
+
     hillshade.updateVisibility();
     map.on("zoomend", hillshade.updateVisibility);
   }

@@ -2,7 +2,7 @@ import * as L from "leaflet";
 import type { PMTiles } from "pmtiles";
 import { leafletLayer, Static } from "protomaps-leaflet";
 
-import hillshadeBounds from "@/assets/map/hillshade.json";
+import extent from "@/assets/map/extent.json";
 
 import { BASEMAP_COLORS } from "./basemapColors";
 import { buildLabelRules, buildPaintRules } from "./basemapStyle";
@@ -28,7 +28,7 @@ type VectorTileLayer = ReturnType<typeof leafletLayer> & L.GridLayer;
 function createHillshade(map: L.Map, loadUrl: BasemapSources["loadHillshadeUrl"]) {
   const pane = createPane(map, "hillshade");
   const group = L.layerGroup().once("add", async () => {
-    group.addLayer(L.imageOverlay(await loadUrl(), toLatLngBounds(hillshadeBounds), { pane }));
+    group.addLayer(L.imageOverlay(await loadUrl(), toLatLngBounds(extent.hillshade), { pane }));
   });
 
   function updateVisibility() {
@@ -39,10 +39,24 @@ function createHillshade(map: L.Map, loadUrl: BasemapSources["loadHillshadeUrl"]
   return { updateVisibility };
 }
 
+/** Continues the sea beyond the archive, where the map would show its background of land. */
+function addOuterSeas(map: L.Map) {
+  const renderer = L.svg({ pane: createPane(map, "outerSeas"), padding: 0.5 });
+  for (const bounds of extent.outerSeas) {
+    L.rectangle(toLatLngBounds(bounds), {
+      className: "map-sea",
+      renderer,
+      interactive: false,
+    }).addTo(map);
+  }
+}
+
 export function createBasemapLayer(map: L.Map, { archive, loadHillshadeUrl }: BasemapSources) {
   const placeLabelLayer = createPlaceLabelLayer(map);
   const group = L.layerGroup().addTo(map);
   const hillshade = createHillshade(map, loadHillshadeUrl);
+
+  addOuterSeas(map);
 
   async function setTheme(theme: MapTheme) {
     const colors = BASEMAP_COLORS[theme];

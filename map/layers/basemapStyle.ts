@@ -20,7 +20,7 @@ import {
 
 import type { BasemapColors } from "./basemapColors";
 
-const FONT_FAMILY = "system-ui, Roboto, sans-serif";
+const FONT_FAMILY = "Roboto, system-ui, sans-serif";
 const WOODLAND_KINDS = [
   "forest",
   "wood",

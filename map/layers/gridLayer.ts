@@ -4,10 +4,10 @@ import * as L from "leaflet";
 import { createTextMarker } from "./markers";
 import { createPane } from "./panes";
 
-const MIN_GRID_ZOOM = 11;
+const MIN_GRID_ZOOM = 12;
 const ARCSECONDS_PER_DEGREE = 3600;
 /** Line spacing at each zoom from `MIN_GRID_ZOOM`; about 100 px apart. */
-const SPACINGS_ARCSECONDS = [300, 120, 60, 30, 15, 10, 5, 2];
+const SPACINGS_ARCSECONDS = [120, 60, 30, 15, 10, 5, 2];
 
 function formatAngle(arcseconds: number, hemispheres: "NS" | "EW"): string {
   const total = Math.abs(arcseconds);

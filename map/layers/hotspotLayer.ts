@@ -1,9 +1,7 @@
 import * as L from "leaflet";
-import { HeatLayer } from "leaflet.heat";
 import Supercluster from "supercluster";
 
-import { COLORS } from "@/theme/colors";
-
+import { createHeatLayer, type HeatPoint } from "./heatLayer";
 import { createLabelledMarker, createSvgIcon } from "./markers";
 import { buildClusterSvg, buildHotspotSvg, type HotspotKind } from "./markerSvg";
 import type { MapHotspot, MapLabels } from "./types";
@@ -18,18 +16,6 @@ const HOTSPOT_SIZE_PX = 24;
 const VERIFIED_HOTSPOT_SIZE_PX = 28;
 /** Below this zoom, markers would cover the heat layer. */
 const MIN_MARKER_ZOOM_WITH_HEAT = 9;
-
-const HEAT_OPTIONS = {
-  radius: 13,
-  blur: 15,
-  minOpacity: 0.25,
-  maxZoom: 10,
-  gradient: {
-    0.3: COLORS.light.hotspotUnder72h,
-    0.65: COLORS.light.hotspotUnder24h,
-    1: COLORS.light.hotspotUnder6h,
-  },
-};
 
 type HotspotIndex = Supercluster<{ hotspot: MapHotspot }, { kindIndex: number }>;
 type HotspotFeature = ReturnType<HotspotIndex["getClusters"]>[number];
@@ -67,8 +53,8 @@ function buildIndex(hotspots: MapHotspot[], minZoom: number): HotspotIndex {
 
 /** Draws clusters and hotspots, in and around the viewport only, and the optional heat layer. */
 export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
-  // The plugin's declarations extend the `Layer` of Leaflet 2, which @types/leaflet lacks.
-  const heatLayer = new HeatLayer([], HEAT_OPTIONS) as HeatLayer & L.Layer;
+  const heatGroup = L.layerGroup().addTo(map);
+  let isHeatVisible = false;
   let hotspots: MapHotspot[] = [];
   let index = buildIndex(hotspots, map.getMinZoom());
   let markersByKey = new Map<string | number, L.Marker>();
@@ -96,7 +82,7 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
   }
 
   function getVisibleFeatures(): HotspotFeature[] {
-    if (map.hasLayer(heatLayer) && map.getZoom() < MIN_MARKER_ZOOM_WITH_HEAT) return [];
+    if (isHeatVisible && map.getZoom() < MIN_MARKER_ZOOM_WITH_HEAT) return [];
     const bounds = map.getBounds().pad(0.15);
     return index.getClusters(
       [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
@@ -117,12 +103,13 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
   }
 
   function drawHeat() {
+    heatGroup.clearLayers();
+    if (!isHeatVisible) return;
     // Industrial sites are detected daily and would outshine every fire.
-    const positions = hotspots
+    const points = hotspots
       .filter((hotspot) => getHotspotKind(hotspot) !== "persistent")
-      .map(({ 1: lat, 2: lng }): L.LatLngTuple => [lat, lng]);
-    // A fixed maximum saturates the whole state in a peak week.
-    heatLayer.setOptions({ max: Math.max(1, positions.length / 250) }).setLatLngs(positions);
+      .map(({ 1: lat, 2: lng }): HeatPoint => [lat, lng, 1]);
+    heatGroup.addLayer(createHeatLayer(points));
   }
 
   function setHotspots(nextHotspots: MapHotspot[]) {
@@ -131,16 +118,12 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
     markersByKey.forEach((marker) => marker.remove());
     markersByKey.clear();
     drawMarkers();
-    if (map.hasLayer(heatLayer)) drawHeat();
+    drawHeat();
   }
 
   function setHeatVisible(isVisible: boolean) {
-    if (isVisible) {
-      drawHeat();
-      heatLayer.addTo(map);
-    } else {
-      heatLayer.remove();
-    }
+    isHeatVisible = isVisible;
+    drawHeat();
     drawMarkers();
   }
 

@@ -3,7 +3,7 @@
 .map-view.leaflet-container {
   isolation: isolate;
   background: var(--map-land);
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: Roboto, system-ui, sans-serif;
   -webkit-tap-highlight-color: transparent;
 }
 
@@ -24,6 +24,12 @@
 
 .map-dark .leaflet-hillshade-pane img {
   opacity: 0.7;
+}
+
+.map-sea {
+  fill: var(--map-water);
+  fill-opacity: 1;
+  stroke: none;
 }
 
 .map-state-mask {

@@ -19,14 +19,16 @@ export function createPinIcon(reportType: MapReportType, width: number, isMuted 
   });
 }
 
-/** Leaflet gives a marker the button role, but an accessible name only when it is an image. */
+/** Leaflet gives a marker the button role, but no accessible name and no click on Enter. */
 export function createLabelledMarker(
   position: L.LatLngExpression,
   label: string,
   options: L.MarkerOptions,
 ): L.Marker {
   const marker = L.marker(position, { autoPanOnFocus: false, ...options });
-  return marker.on("add", () => marker.getElement()?.setAttribute("aria-label", label));
+  return marker
+    .on("add", () => marker.getElement()?.setAttribute("aria-label", label))
+    .on("keypress", ({ originalEvent }) => originalEvent.key === "Enter" && marker.fire("click"));
 }
 
 /** Leaflet parses string content as HTML; an element keeps `text` as text. */

@@ -1,0 +1,46 @@
+import { ActionIcon, Stack } from "@mantine/core";
+import { useEffect } from "react";
+import { IoAdd, IoRemove } from "react-icons/io5";
+
+import { MapOverlay } from "./MapOverlay";
+import { useMapView } from "./mapViewContext";
+
+const CONTROLS = [
+  { kind: "zoomIn", label: "Zoom in", icon: IoAdd },
+  { kind: "zoomOut", label: "Zoom out", icon: IoRemove },
+] as const;
+
+export function ZoomControls() {
+  const { map, moveCamera } = useMapView();
+
+  // The wheel scrolls the page until the map is clicked.
+  useEffect(() => {
+    const handlers = {
+      focus: () => map.scrollWheelZoom.enable(),
+      blur: () => map.scrollWheelZoom.disable(),
+    };
+    handlers.blur();
+    map.on(handlers as object);
+    return () => void map.off(handlers as object);
+  }, [map]);
+
+  return (
+    <MapOverlay right={16} bottom={32} bdrs={22}>
+      <Stack gap={0}>
+        {CONTROLS.map(({ kind, label, icon: Icon }) => (
+          <ActionIcon
+            key={kind}
+            variant="subtle"
+            color="neutral"
+            size={44}
+            radius="50%"
+            aria-label={label}
+            onClick={() => moveCamera({ kind })}
+          >
+            <Icon size={22} />
+          </ActionIcon>
+        ))}
+      </Stack>
+    </MapOverlay>
+  );
+}

@@ -1,0 +1,46 @@
+import { Box, Group, Skeleton, Text } from "@mantine/core";
+import type { IconType } from "react-icons";
+import { Link } from "react-router";
+
+import type { Tone } from "@/theme/tones";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { IconDisc } from "../common/IconDisc";
+import { Panel } from "../common/Panel";
+
+interface StatCardProps {
+  label: string;
+  icon: IconType;
+  tone: Tone;
+  /** The page that lists what is counted. */
+  to: string;
+  /** Undefined while loading. */
+  figure: { count: number; caption: string } | undefined;
+}
+
+export function StatCard({ label, icon, tone, to, figure }: StatCardProps) {
+  return (
+    <Panel flex="1 1 185px">
+      <Box component={Link} to={to} className="list-row" display="block" h="100%" px="md" py={14}>
+        <Group justify="space-between" align="flex-start" gap={0} wrap="nowrap">
+          <div>
+            <Text fz={12.5} fw={700} c="dimmed" tt="uppercase" lts="0.02em">
+              {label}
+            </Text>
+            {figure ? (
+              <Text ff="heading" fz={34} fw={700} lh="48px">
+                {formatNumber(figure.count)}
+              </Text>
+            ) : (
+              <Skeleton role="progressbar" aria-label={label} w={64} h={36} my={6} />
+            )}
+          </div>
+          <IconDisc icon={icon} tone={tone} />
+        </Group>
+        <Text size="sm" c="dimmed" mih={21}>
+          {figure?.caption}
+        </Text>
+      </Box>
+    </Panel>
+  );
+}

@@ -6,7 +6,7 @@ import { REPOSITORY_DIRECTORY, type RunCli } from "../serverProcess";
 import { waitUntil } from "../waitUntil";
 
 const STATE_PATH = path.join(REPOSITORY_DIRECTORY, "assets/map/state.geojson");
-const DIVISIONS_PATH = path.join(__dirname, "../demo-divisions.geojson");
+export const DIVISIONS_PATH = path.join(__dirname, "../demo-divisions.geojson");
 
 export interface SeedAccount {
   name: string;

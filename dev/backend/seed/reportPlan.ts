@@ -14,6 +14,7 @@ import {
 import { EXTRA_AUTHORS, FIELD_LOGIN_AUTHOR } from "./staff";
 
 const ROUTINE_REPORT_COUNT = 72;
+const TEMPLATE_STRIDE = 5;
 const MAX_AGE_HOURS = 28 * 24;
 const HERD_SIGHTING_COUNT = 14;
 const HERD_SIGHTING_INTERVAL_HOURS = 41;
@@ -30,7 +31,7 @@ export interface PlannedReport {
 
 /** An older report has moved further through review. */
 function getTransitions(ageHours: number): ReportStatus[] {
-  const stepCount = [5, 20, 60].filter((thresholdHours) => ageHours > thresholdHours).length;
+  const stepCount = [1.5, 12, 48].filter((thresholdHours) => ageHours > thresholdHours).length;
   return (["acknowledged", "action_taken", "closed"] as const).slice(0, stepCount);
 }
 
@@ -74,11 +75,12 @@ function planRoutineReports(random: Faker): PlannedReport[] {
   return Array.from({ length: ROUTINE_REPORT_COUNT }, (_, index) => {
     const author = random.helpers.arrayElement(AUTHORS);
     const report = planReport(
-      random.helpers.arrayElement(REPORT_TEMPLATES),
+      // A stride that is coprime with the template count alternates the report types.
+      REPORT_TEMPLATES[((index + 1) * TEMPLATE_STRIDE) % REPORT_TEMPLATES.length]!,
       author.email,
       pickPositionNear(random, author.beat, 0.07),
       // Recent days hold more reports than earlier ones.
-      1 + MAX_AGE_HOURS * (index / ROUTINE_REPORT_COUNT) ** 2.2,
+      1 + MAX_AGE_HOURS * (index / ROUTINE_REPORT_COUNT) ** 1.9,
     );
     return index % 17 === 16 ? { ...report, transitions: ["rejected"] } : report;
   });
@@ -90,7 +92,7 @@ export function planReports(): PlannedReport[] {
   random.seed(2027);
   return [
     planReport(URGENT_FIRE, FIELD_LOGIN_AUTHOR.email, { lat: 21.50481, lng: 84.03309 }, 0.2),
-    planReport(TIMBER_SEIZURE, FIELD_LOGIN_AUTHOR.email, { lat: 21.5191, lng: 84.07603 }, 26),
+    planReport(TIMBER_SEIZURE, FIELD_LOGIN_AUTHOR.email, { lat: 21.5191, lng: 84.07603 }, 50),
     ...planHerdSightings(random),
     ...planRoutineReports(random),
   ].sort((first, second) => second.ageHours - first.ageHours);

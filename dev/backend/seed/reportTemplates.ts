@@ -104,7 +104,6 @@ export const REPORT_TEMPLATES: ReportTemplate[] = [
     "Bamboo clumps burning on the ridge.",
     [0, 2],
   ),
-  TIMBER_SEIZURE,
   buildSeizure(
     { produceType: "timber", quantity: 14, unit: "pieces", valueInr: 96_000, accusedCount: 0 },
     "Teak planks abandoned beside the nala.",
@@ -122,7 +121,6 @@ export const REPORT_TEMPLATES: ReportTemplate[] = [
       unit: "cartloads",
       valueInr: 14_000,
       accusedCount: 1,
-      caseNo: "OR 37/2026-27",
     },
     "Stopped at the check gate at dawn.",
     [2],

@@ -16,7 +16,7 @@ const { outputFiles } = buildSync({
   write: false,
   target: ["chrome87", "safari16"],
   // Leaflet's style sheet names images for controls that the page does not use.
-  loader: { ".geojson": "json", ".png": "empty" },
+  loader: { ".geojson": "text", ".png": "empty" },
 });
 
 function getOutputText(extension: string): string {

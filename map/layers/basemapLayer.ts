@@ -1,11 +1,11 @@
 import * as L from "leaflet";
 import type { PMTiles } from "pmtiles";
-import { leafletLayer, Static } from "protomaps-leaflet";
+import { leafletLayer } from "protomaps-leaflet";
 
 import extent from "@/assets/map/extent.json";
 
 import { BASEMAP_COLORS } from "./basemapColors";
-import { buildLabelRules, buildPaintRules } from "./basemapStyle";
+import { buildPaintRules } from "./basemapStyle";
 import { toLatLngBounds } from "./camera";
 import { createPane } from "./panes";
 import { createPlaceLabelLayer } from "./placeLabelLayer";
@@ -60,23 +60,20 @@ export function createBasemapLayer(map: L.Map, { archive, loadHillshadeUrl }: Ba
 
   async function setTheme(theme: MapTheme) {
     const colors = BASEMAP_COLORS[theme];
-    const source = { url: archive, maxDataZoom: (await archive.getHeader()).maxZoom };
+    const { maxZoom: maxDataZoom } = await archive.getHeader();
     // The map can be destroyed while the header is read.
     if (!map.hasLayer(group)) return;
     const terrain = leafletLayer({
-      ...source,
+      url: archive,
+      maxDataZoom,
       paintRules: buildPaintRules(colors),
       devicePixelRatio: TERRAIN_PIXEL_RATIO,
       updateWhenIdle: false,
     }) as VectorTileLayer;
     group.clearLayers().addLayer(terrain);
-
-    const labelRenderer = new Static({ ...source, labelRules: buildLabelRules(colors) });
-    // One tile cache for both, so that each tile is read and decoded once.
-    labelRenderer.views = terrain.views;
-    placeLabelLayer.setRenderer(labelRenderer);
-
-    hillshade.updateVisibility();
+    placeLabelLayer.setTileView(terrain.views.get(""));
+    // The relief is the largest read and the least needed, so it follows the first tiles.
+    terrain.once("load", hillshade.updateVisibility);
     map.on("zoomend", hillshade.updateVisibility);
   }
 

@@ -1,26 +1,17 @@
 /** Drawing rules for the Protomaps basemap schema: the bundled archive and full OSM extracts. */
 import {
-  CenteredTextSymbolizer,
-  CircleSymbolizer,
   GeomType,
-  GroupSymbolizer,
-  LineLabelSymbolizer,
   LineSymbolizer,
-  OffsetTextSymbolizer,
-  Padding,
   PolygonSymbolizer,
-  TextPlacements,
   exp,
   linear,
   type Feature,
   type Filter,
-  type LabelRule,
   type PaintRule,
 } from "protomaps-leaflet";
 
 import type { BasemapColors } from "./basemapColors";
 
-const FONT_FAMILY = "Roboto, system-ui, sans-serif";
 const WOODLAND_KINDS = [
   "forest",
   "wood",
@@ -106,71 +97,5 @@ export function buildPaintRules(colors: BasemapColors): PaintRule[] {
       }),
     },
     ...buildRoadRules(colors),
-  ];
-}
-
-function buildLocalityRule(colors: BasemapColors, isMajor: boolean): LabelRule {
-  const fill = isMajor ? colors.text : colors.minorText;
-  const dot = new CircleSymbolizer({
-    radius: isMajor ? 2.6 : 1.6,
-    fill,
-    stroke: colors.halo,
-    width: 1,
-  });
-  const name = new OffsetTextSymbolizer({
-    font: isMajor ? `600 12px ${FONT_FAMILY}` : `400 11.5px ${FONT_FAMILY}`,
-    fill,
-    stroke: colors.halo,
-    width: 1.5,
-    offsetX: 6,
-    placements: [TextPlacements.E],
-  });
-  return {
-    dataLayer: "places",
-    filter: (zoom, { props }) =>
-      props.kind === "locality" &&
-      zoom >= Number(props.min_zoom) &&
-      ["city", "town"].includes(String(props.kind_detail)) === isMajor,
-    sort: (first, second) => Number(first.min_zoom) - Number(second.min_zoom),
-    symbolizer: new Padding(isMajor ? 3 : 8, new GroupSymbolizer([dot, name])),
-  };
-}
-
-export function buildLabelRules(colors: BasemapColors): LabelRule[] {
-  const minorText = { fill: colors.minorText, stroke: colors.halo, width: 1 };
-  const areaName = new CenteredTextSymbolizer({
-    ...minorText,
-    font: `600 10px ${FONT_FAMILY}`,
-    textTransform: "uppercase",
-    letterSpacing: 1.4,
-    lineHeight: 1.6,
-    maxLineChars: 8,
-  });
-  return [
-    buildLocalityRule(colors, true),
-    { dataLayer: "places", filter: matchKind("region"), maxzoom: 8, symbolizer: areaName },
-    {
-      dataLayer: "places",
-      filter: matchKind("county"),
-      minzoom: 8,
-      maxzoom: 9,
-      symbolizer: areaName,
-    },
-    buildLocalityRule(colors, false),
-    {
-      dataLayer: "water",
-      filter: (_zoom, feature) => feature.geomType === GeomType.Point,
-      symbolizer: new CenteredTextSymbolizer({
-        font: `italic 400 13px ${FONT_FAMILY}`,
-        fill: colors.waterText,
-        letterSpacing: 1,
-      }),
-    },
-    {
-      dataLayer: "roads",
-      filter: matchKind("highway", "major_road"),
-      minzoom: 13,
-      symbolizer: new LineLabelSymbolizer({ ...minorText, font: `400 11px ${FONT_FAMILY}` }),
-    },
   ];
 }

@@ -29,7 +29,11 @@ export function createCamera(map: L.Map, getStateBounds: () => L.LatLngBounds) {
     map.setView(map.unproject(center, zoom), zoom, { animate });
   }
 
-  function fitBounds(bounds: L.LatLngBounds, padding: number, maxZoom?: number) {
+  function fitBounds(bounds: L.LatLngBounds, maxPadding: number, maxZoom?: number) {
+    const freeSize = map
+      .getSize()
+      .subtract([insets.left + insets.right, insets.top + insets.bottom]);
+    const padding = Math.min(maxPadding, freeSize.x / 4, freeSize.y / 4);
     commandedCenter = bounds.getCenter();
     map.fitBounds(bounds, {
       paddingTopLeft: [insets.left + padding, insets.top + padding],

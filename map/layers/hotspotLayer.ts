@@ -2,21 +2,25 @@ import * as L from "leaflet";
 import Supercluster from "supercluster";
 
 import { createHeatLayer, type HeatPoint } from "./heatLayer";
-import { createLabelledMarker, createSvgIcon } from "./markers";
+import { createLabelledMarker, createMarkerSet, createSvgIcon } from "./markers";
 import { buildClusterSvg, buildHotspotSvg, type HotspotKind } from "./markerSvg";
 import type { MapHotspot, MapLabels } from "./types";
 
 /** Most urgent first. A cluster is drawn as its most urgent hotspot. */
 const KINDS: HotspotKind[] = ["under6h", "under24h", "under72h", "older", "persistent"];
 
+// Each range has its own index, built on first use: the detail zooms take most of the time.
+const OVERVIEW_ZOOMS = { minZoom: 5, maxZoom: 8 };
+const DETAIL_ZOOMS = { minZoom: 9, maxZoom: 12 };
+
 const CLUSTER_RADIUS_PX = 44;
-const MAX_CLUSTER_ZOOM = 12;
 const TAP_RADIUS_PX = 24;
 const HOTSPOT_SIZE_PX = 24;
 const VERIFIED_HOTSPOT_SIZE_PX = 28;
 /** Below this zoom, markers would cover the heat layer. */
 const MIN_MARKER_ZOOM_WITH_HEAT = 9;
 
+type ZoomRange = typeof DETAIL_ZOOMS;
 type HotspotIndex = Supercluster<{ hotspot: MapHotspot }, { kindIndex: number }>;
 type HotspotFeature = ReturnType<HotspotIndex["getClusters"]>[number];
 
@@ -31,10 +35,9 @@ function getHotspotKind(hotspot: MapHotspot): HotspotKind {
   return isPersistent ? "persistent" : ageBand;
 }
 
-function buildIndex(hotspots: MapHotspot[], minZoom: number): HotspotIndex {
+function buildIndex(hotspots: MapHotspot[], zoomRange: ZoomRange): HotspotIndex {
   const index: HotspotIndex = new Supercluster({
-    minZoom,
-    maxZoom: MAX_CLUSTER_ZOOM,
+    ...zoomRange,
     radius: CLUSTER_RADIUS_PX,
     extent: 256,
     map: ({ hotspot }) => ({ kindIndex: KINDS.indexOf(getHotspotKind(hotspot)) }),
@@ -56,8 +59,20 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
   const heatGroup = L.layerGroup().addTo(map);
   let isHeatVisible = false;
   let hotspots: MapHotspot[] = [];
-  let index = buildIndex(hotspots, map.getMinZoom());
-  let markersByKey = new Map<string | number, L.Marker>();
+  let markers: L.Marker[] = [];
+  const indexesByRange = new Map<ZoomRange, HotspotIndex>();
+  const showFeatures = createMarkerSet<HotspotFeature>(map, {
+    getKey: ({ properties }) =>
+      "hotspot" in properties ? properties.hotspot[0] : properties.cluster_id,
+    createMarker,
+  });
+
+  function getIndex(): HotspotIndex {
+    const zoomRange = map.getZoom() < DETAIL_ZOOMS.minZoom ? OVERVIEW_ZOOMS : DETAIL_ZOOMS;
+    const index = indexesByRange.get(zoomRange) ?? buildIndex(hotspots, zoomRange);
+    indexesByRange.set(zoomRange, index);
+    return index;
+  }
 
   function createMarker({ geometry, properties }: HotspotFeature): L.Marker {
     const position = L.GeoJSON.coordsToLatLng(geometry.coordinates as [number, number]);
@@ -77,29 +92,21 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
     return createLabelledMarker(position, `${labels.cluster}: ${properties.point_count}`, {
       icon: createSvgIcon(svg, size),
     }).on("click", () => {
-      options.onClusterTap(position, index.getClusterExpansionZoom(properties.cluster_id));
+      options.onClusterTap(position, getIndex().getClusterExpansionZoom(properties.cluster_id));
     });
   }
 
   function getVisibleFeatures(): HotspotFeature[] {
     if (isHeatVisible && map.getZoom() < MIN_MARKER_ZOOM_WITH_HEAT) return [];
-    const bounds = map.getBounds().pad(0.15);
-    return index.getClusters(
+    const bounds = map.getBounds().pad(0.08);
+    return getIndex().getClusters(
       [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
       map.getZoom(),
     );
   }
 
   function drawMarkers() {
-    const staleMarkers = markersByKey;
-    markersByKey = new Map();
-    for (const feature of getVisibleFeatures()) {
-      const { properties } = feature;
-      const key = "hotspot" in properties ? properties.hotspot[0] : properties.cluster_id;
-      markersByKey.set(key, staleMarkers.get(key) ?? createMarker(feature).addTo(map));
-      staleMarkers.delete(key);
-    }
-    staleMarkers.forEach((marker) => marker.remove());
+    markers = showFeatures(getVisibleFeatures());
   }
 
   function drawHeat() {
@@ -114,9 +121,8 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
 
   function setHotspots(nextHotspots: MapHotspot[]) {
     hotspots = nextHotspots;
-    index = buildIndex(hotspots, map.getMinZoom());
-    markersByKey.forEach((marker) => marker.remove());
-    markersByKey.clear();
+    indexesByRange.clear();
+    showFeatures([]);
     drawMarkers();
     drawHeat();
   }
@@ -131,7 +137,7 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
   function findMarkerNear(position: L.LatLng): L.Marker | undefined {
     const point = map.project(position);
     const getDistance = (marker: L.Marker) => map.project(marker.getLatLng()).distanceTo(point);
-    return [...markersByKey.values()]
+    return markers
       .filter((marker) => getDistance(marker) <= TAP_RADIUS_PX)
       .sort((first, second) => getDistance(first) - getDistance(second))[0];
   }

@@ -68,6 +68,50 @@
   white-space: pre;
 }
 
+.map-place {
+  position: absolute;
+  transform: translate(-50%, -50%);
+  color: var(--map-minorText);
+  font-size: 11.5px;
+  white-space: nowrap;
+}
+
+.map-place-town,
+.map-place-village {
+  transform: translate(-2px, -50%);
+  text-shadow:
+    0 0 2px var(--map-halo),
+    0 0 2px var(--map-halo),
+    0 0 2px var(--map-halo);
+}
+
+.map-place-town::before,
+.map-place-village::before {
+  content: "• ";
+}
+
+.map-place-town {
+  color: var(--map-text);
+  font-size: 12.5px;
+  font-weight: 600;
+}
+
+.map-place-area {
+  font-size: 10px;
+  font-weight: 600;
+  letter-spacing: 1.4px;
+  text-align: center;
+  white-space: normal;
+  text-transform: uppercase;
+}
+
+.map-place-water {
+  color: var(--map-waterText);
+  font-size: 13px;
+  font-style: italic;
+  letter-spacing: 1px;
+}
+
 .map-marker svg {
   display: block;
   width: 100%;

@@ -53,8 +53,7 @@ export function createMapView(container: HTMLElement, options: MapViewOptions) {
   const map = L.map(container, {
     minZoom: 5,
     maxZoom: 18,
-    // At any finer step, the terrain and the labels would read tiles of different zooms.
-    zoomSnap: 0.5,
+    zoomSnap: 0.25,
     zoomControl: false,
     attributionControl: false,
     fadeAnimation: false,

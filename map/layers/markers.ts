@@ -48,3 +48,27 @@ export function createTextMarker(
   const icon = L.divIcon({ html, className: "", iconSize: [0, 0] });
   return L.marker(position, { icon, pane, interactive: false, keyboard: false });
 }
+
+interface MarkerSetOptions<Item> {
+  getKey: (item: Item) => string | number;
+  createMarker: (item: Item) => L.Marker;
+}
+
+/** Returns a function that shows exactly the given items, and reuses the markers of known keys. */
+export function createMarkerSet<Item>(
+  map: L.Map,
+  { getKey, createMarker }: MarkerSetOptions<Item>,
+) {
+  let markersByKey = new Map<string | number, L.Marker>();
+  return (items: Item[]) => {
+    const staleMarkers = markersByKey;
+    markersByKey = new Map();
+    for (const item of items) {
+      const key = getKey(item);
+      markersByKey.set(key, staleMarkers.get(key) ?? createMarker(item).addTo(map));
+      staleMarkers.delete(key);
+    }
+    staleMarkers.forEach((marker) => marker.remove());
+    return [...markersByKey.values()];
+  };
+}

@@ -1,6 +1,6 @@
 declare module "*.css";
 
 declare module "*.geojson" {
-  const feature: { geometry: import("../layers/types").MapPolygon };
-  export default feature;
+  const text: string;
+  export default text;
 }

@@ -1,6 +1,6 @@
 import "./page.css";
 
-import bundledState from "@/assets/map/state.geojson";
+import stateGeoJson from "@/assets/map/state.geojson";
 
 import { createMapView, type MapView } from "../layers/mapView";
 import { createAssetReader } from "./assetReader";
@@ -16,7 +16,7 @@ function createPageMapView(configuration: MapConfiguration): MapView {
   return createMapView(container, {
     configuration,
     sources: assetReader.sources,
-    bundledState: bundledState.geometry,
+    bundledState: JSON.parse(stateGeoJson).geometry,
     onHotspotTap: (hotspotId) => postToApp({ type: "hotspotTapped", hotspotId }),
     onFireReportTap: (reportId) => postToApp({ type: "fireReportTapped", reportId }),
     onPinMove: (position) => postToApp({ type: "pinMoved", position }),

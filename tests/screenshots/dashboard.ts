@@ -19,7 +19,7 @@ import {
 const VIEWPORTS = { laptop: { width: 1440, height: 900 }, tablet: { width: 820, height: 1180 } };
 const TRANSITION_MS = 400;
 const LOADING_SELECTOR =
-  "[role=progressbar]:not([aria-valuenow]), [aria-busy=true], .leaflet-tile:not(.leaflet-tile-loaded)";
+  "[role=progressbar]:not([aria-valuenow]), .leaflet-tile:not(.leaflet-tile-loaded)";
 
 interface Visit {
   label: string;

@@ -1,5 +1,6 @@
 import { PASSWORD_LIMITS } from "@/api/limits";
 
+import { t } from "../i18n";
 import { AuthLayout } from "./AuthLayout";
 import { PasswordForm } from "./PasswordForm";
 import { useSignOut } from "./useSignOut";
@@ -8,11 +9,11 @@ export function FirstPasswordPage() {
   const signOut = useSignOut();
   return (
     <AuthLayout
-      title="Choose your password"
-      description={`Replace the temporary password with one of at least ${PASSWORD_LIMITS.minLength} characters that only you know.`}
+      title={t("password.requiredTitle")}
+      description={t("password.requiredHint", { minLength: PASSWORD_LIMITS.minLength })}
     >
       <PasswordForm
-        currentPasswordLabel="Temporary password"
+        currentPasswordLabel={t("password.temporary")}
         cancelLabel="Sign out"
         onCancel={signOut}
       />

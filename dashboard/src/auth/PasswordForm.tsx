@@ -10,6 +10,7 @@ import { passwordChangeSchema } from "@/domain/credentials";
 import { api, callApi } from "../api/client";
 import { ErrorNotice } from "../common/ErrorNotice";
 import { showSuccessToast } from "../common/toasts";
+import { t } from "../i18n";
 import { getCredentialsError } from "./credentialsError";
 
 interface PasswordFormProps {
@@ -32,14 +33,14 @@ export function PasswordForm({
     mutationFn: ({ currentPassword, newPassword }: PasswordChange) =>
       callApi(api.PUT("/me/password", { body: { currentPassword, newPassword } })),
     onSuccess: () => {
-      showSuccessToast("Password changed");
+      showSuccessToast(t("password.changed"));
       onSaved?.();
     },
   });
   const fields = [
     { name: "currentPassword", label: currentPasswordLabel, autoComplete: "current-password" },
-    { name: "newPassword", label: "New password", autoComplete: "new-password" },
-    { name: "repeatedPassword", label: "Repeat new password", autoComplete: "new-password" },
+    { name: "newPassword", label: t("password.new"), autoComplete: "new-password" },
+    { name: "repeatedPassword", label: t("password.repeat"), autoComplete: "new-password" },
   ] as const;
 
   return (
@@ -60,7 +61,7 @@ export function PasswordForm({
             {cancelLabel}
           </Button>
           <Button type="submit" loading={changePassword.isPending}>
-            Save password
+            {t("password.save")}
           </Button>
         </Group>
       </Stack>

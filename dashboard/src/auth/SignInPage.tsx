@@ -10,6 +10,7 @@ import { signInSchema } from "@/domain/credentials";
 import { api, callApi } from "../api/client";
 import { useTokenStore } from "../api/tokenStore";
 import { ErrorNotice } from "../common/ErrorNotice";
+import { t } from "../i18n";
 import { AuthLayout } from "./AuthLayout";
 import { getCredentialsError } from "./credentialsError";
 
@@ -26,7 +27,7 @@ export function SignInPage() {
         <Stack>
           <TextInput
             {...register("email")}
-            label="Email"
+            label={t("signIn.email")}
             type="email"
             autoComplete="username"
             autoFocus
@@ -35,14 +36,14 @@ export function SignInPage() {
           />
           <PasswordInput
             {...register("password")}
-            label="Password"
+            label={t("signIn.password")}
             autoComplete="current-password"
             leftSection={<IoLockClosedOutline size={18} />}
             error={getCredentialsError(formState.errors.password)}
           />
           <ErrorNotice error={signIn.error} />
           <Button type="submit" size="lg" mt={4} loading={signIn.isPending}>
-            Sign in
+            {t("signIn.submit")}
           </Button>
         </Stack>
       </form>

@@ -7,5 +7,5 @@ import { t } from "../i18n";
 
 export function getCredentialsError(error: FieldError | undefined): string | undefined {
   const code = error?.message as CredentialsValidationCode | undefined;
-  return code && t(`validation.${code}`, { min: PASSWORD_LIMITS.minLength });
+  return code && t(`validation.${code}`, { minLength: PASSWORD_LIMITS.minLength });
 }

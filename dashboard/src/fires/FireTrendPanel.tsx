@@ -13,6 +13,7 @@ import { toPeriod, type DateRange } from "../common/dateRange";
 import { Legend } from "../common/Legend";
 import { Panel } from "../common/Panel";
 import { QueryContent } from "../common/QueryContent";
+import { t } from "../i18n";
 import { getColorVariable } from "../theme";
 
 /** Up to this many days, the axis names weekdays and each bar carries its value. */
@@ -27,7 +28,7 @@ const SERIES = [
   },
   {
     name: "persistentCount",
-    label: "Industrial",
+    label: t("map.industrial"),
     color: getColorVariable("hotspotOlder"),
     stackId: "hotspots",
   },

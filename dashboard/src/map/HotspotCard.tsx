@@ -15,11 +15,11 @@ export function HotspotCard({ hotspot, onClose }: { hotspot: Hotspot; onClose: (
   const { acquiredAt, sensor, brightnessK, frpMw, confidence, verificationOutcome, isPersistent } =
     hotspot;
   const fields = [
-    { label: "Detected", value: formatDateTime(acquiredAt, t) },
+    { label: t("hotspot.detected"), value: formatDateTime(acquiredAt, t) },
     { label: "Source", value: t(`sensor.${sensor}`) },
-    { label: "Brightness", value: `${brightnessK.toFixed(1)} K` },
+    { label: t("hotspot.brightness"), value: `${brightnessK.toFixed(1)} K` },
     { label: "Power", value: `${frpMw.toFixed(1)} MW` },
-    { label: "Confidence", value: t(`confidence.${confidence}`) },
+    { label: t("hotspot.confidence"), value: t(`confidence.${confidence}`) },
     {
       label: "Ground check",
       value: verificationOutcome ? t(`verificationOutcome.${verificationOutcome}`) : "Not yet",
@@ -30,7 +30,7 @@ export function HotspotCard({ hotspot, onClose }: { hotspot: Hotspot; onClose: (
       <Group gap="sm" mb="sm" wrap="nowrap">
         <IconDisc icon={SatelliteIcon} tone={isPersistent ? "neutral" : "fire"} size={40} />
         <RowText
-          title={isPersistent ? "Probably industrial" : "Satellite hotspot"}
+          title={isPersistent ? t("map.persistent") : t("hotspot.title")}
           caption={formatPosition(hotspot)}
         />
         <CloseButton aria-label={t("common.close")} onClick={onClose} />

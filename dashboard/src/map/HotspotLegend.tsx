@@ -12,7 +12,7 @@ export function HotspotLegend({ hasFireReports = false }: { hasFireReports?: boo
       label: t(`hotspotAge.${ageBand}`),
       svg: buildHotspotSvg(ageBand),
     })),
-    { label: "Industrial", svg: buildHotspotSvg("persistent") },
+    { label: t("map.industrial"), svg: buildHotspotSvg("persistent") },
     ...(hasFireReports ? [{ label: "Field report", svg: buildPinSvg("fire") }] : []),
   ];
   return (

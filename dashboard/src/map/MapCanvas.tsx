@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } 
 import { createMapView, type MapView, type MapViewOptions } from "@/map/layers/mapView";
 import type { MapConfiguration } from "@/map/layers/types";
 
+import { t } from "../i18n";
 import { MAP_ASSETS } from "./mapAssets";
 import classes from "./MapCanvas.module.css";
 import { MapViewContext } from "./mapViewContext";
@@ -35,13 +36,8 @@ export function MapCanvas(props: MapCanvasProps) {
       theme: isPrinted ? "light" : colorScheme,
       isInteractive: !isPrinted,
       insets: { top: 0, right: 0, bottom: 0, left: 0 },
-      attribution: "© OpenStreetMap · GeoNames · NASA",
-      labels: {
-        hotspot: "Hotspot",
-        cluster: "Hotspots",
-        fireReport: "Field report",
-        pin: "Report position",
-      },
+      attribution: t("map.attribution"),
+      labels: t("map.markerLabels", { returnObjects: true }),
     }),
     [isPrinted, colorScheme],
   );

@@ -2,12 +2,13 @@ import { ActionIcon, Stack } from "@mantine/core";
 import { useEffect } from "react";
 import { IoAdd, IoRemove } from "react-icons/io5";
 
+import { t } from "../i18n";
 import { MapOverlay } from "./MapOverlay";
 import { useMapView } from "./mapViewContext";
 
 const CONTROLS = [
-  { kind: "zoomIn", label: "Zoom in", icon: IoAdd },
-  { kind: "zoomOut", label: "Zoom out", icon: IoRemove },
+  { kind: "zoomIn", icon: IoAdd },
+  { kind: "zoomOut", icon: IoRemove },
 ] as const;
 
 export function ZoomControls() {
@@ -27,14 +28,14 @@ export function ZoomControls() {
   return (
     <MapOverlay right={16} bottom={32} bdrs={22}>
       <Stack gap={0}>
-        {CONTROLS.map(({ kind, label, icon: Icon }) => (
+        {CONTROLS.map(({ kind, icon: Icon }) => (
           <ActionIcon
             key={kind}
             variant="subtle"
             color="neutral"
             size={44}
             radius="50%"
-            aria-label={label}
+            aria-label={t(`map.${kind}`)}
             onClick={() => moveCamera({ kind })}
           >
             <Icon size={22} />

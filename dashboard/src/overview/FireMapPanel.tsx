@@ -32,7 +32,7 @@ export function FireMapPanel({ divisionId }: { divisionId: string | undefined })
 
   return (
     <Panel
-      title="Fire Map"
+      title={t("map.title")}
       caption={
         hotspots &&
         joinParts(

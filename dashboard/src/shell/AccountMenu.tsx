@@ -60,7 +60,7 @@ export function AccountMenu() {
           ))}
           <Menu.Divider />
           <Menu.Item leftSection={<IoKeyOutline size={18} />} onClick={passwordDialog.open}>
-            Change password
+            {t("password.title")}
           </Menu.Item>
           <Menu.Item color="danger" leftSection={<IoLogOutOutline size={18} />} onClick={signOut}>
             Sign out
@@ -68,13 +68,13 @@ export function AccountMenu() {
         </Menu.Dropdown>
       </Menu>
       <Modal
-        title="Change password"
+        title={t("password.title")}
         opened={isPasswordDialogOpen}
         closeOnClickOutside={false}
         onClose={passwordDialog.close}
       >
         <PasswordForm
-          currentPasswordLabel="Current password"
+          currentPasswordLabel={t("password.current")}
           cancelLabel={t("common.cancel")}
           onCancel={passwordDialog.close}
           onSaved={passwordDialog.close}

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -12,9 +13,8 @@ import (
 )
 
 func newPushFixture(t *testing.T, overrides ...environment) (*fixture, *testfcm.Gateway) {
-	gateway := testfcm.Start(t)
-	settings := environment{"FCM_CREDENTIALS_FILE": gateway.Settings.CredentialsFile, "FCM_URL": gateway.Settings.URL}
-	f := newFixture(t, append(overrides, settings)...)
+	gateway := testfcm.StartForTest(t)
+	f := newFixture(t, append(overrides, env.ToMap(gateway.ListEnvironment()))...)
 	f.supervisor.registerDevice("supervisor-phone", api.LocaleEn)
 	return f, gateway
 }

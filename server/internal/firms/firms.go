@@ -139,7 +139,7 @@ func parseConfidence(row spreadsheet.Row) (api.Confidence, error) {
 func parseAcquisitionTime(dateText, timeText string) (time.Time, error) {
 	acquiredAt, err := time.Parse("2006-1-2 1504",
 		fmt.Sprintf("%s %04s", strings.ReplaceAll(dateText, "/", "-"), strings.Replace(timeText, ":", "", 1)))
-	if err != nil {
+	if err != nil || timeText == "" {
 		return acquiredAt, fmt.Errorf("acq_date %.40q and acq_time %.40q are not YYYY-MM-DD and HHMM", dateText, timeText)
 	}
 	return acquiredAt, nil

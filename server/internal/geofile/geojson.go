@@ -43,16 +43,42 @@ func parseGeoJSON(text []byte) ([]Feature, error) {
 	return features, nil
 }
 
+// polygonCoordinates has pointers and slices where orb.Polygon would read a missing number as 0.
+type polygonCoordinates = [][][]*float64
+
+func convertPolygons(coordinates ...polygonCoordinates) (orb.MultiPolygon, error) {
+	polygons := make(orb.MultiPolygon, len(coordinates))
+	for polygonIndex, rings := range coordinates {
+		for _, positions := range rings {
+			ring := make(orb.Ring, len(positions))
+			for index, position := range positions {
+				if len(position) < 2 || position[0] == nil || position[1] == nil {
+					return nil, errors.New("position lacks its longitude or latitude")
+				}
+				ring[index] = orb.Point{*position[0], *position[1]}
+			}
+			polygons[polygonIndex] = append(polygons[polygonIndex], ring)
+		}
+	}
+	return polygons, nil
+}
+
 func (object geoJSONObject) collectPolygons() (polygons orb.MultiPolygon, err error) {
 	switch {
 	case object.Geometry != nil:
 		return object.Geometry.collectPolygons()
 	case object.Type == "MultiPolygon":
-		err = json.Unmarshal(object.Coordinates, &polygons)
-		return polygons, err
+		var coordinates []polygonCoordinates
+		if err := json.Unmarshal(object.Coordinates, &coordinates); err != nil {
+			return nil, err
+		}
+		return convertPolygons(coordinates...)
 	case object.Type == "Polygon":
-		polygons = make(orb.MultiPolygon, 1)
-		return polygons, json.Unmarshal(object.Coordinates, &polygons[0])
+		var coordinates polygonCoordinates
+		if err := json.Unmarshal(object.Coordinates, &coordinates); err != nil {
+			return nil, err
+		}
+		return convertPolygons(coordinates)
 	}
 	for _, member := range object.Geometries {
 		memberPolygons, err := member.collectPolygons()

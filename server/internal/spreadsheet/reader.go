@@ -57,9 +57,11 @@ func Read(content []byte, columns []Column) (iter.Seq[Row], error) {
 	if err != nil || !utf8.Valid(text) || bytes.IndexByte(text, 0) >= 0 {
 		return nil, apperror.InvalidFile("The file is not UTF-8 text. Save it as \"CSV UTF-8\".")
 	}
+	// Excel's "CSV (Macintosh)" ends lines with CR alone, which encoding/csv does not split at.
+	lines := strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(string(text))
 	fewestMissing := findMissing(nil, columns)
 	for _, delimiter := range delimiters {
-		reader := csv.NewReader(bytes.NewReader(text))
+		reader := csv.NewReader(strings.NewReader(lines))
 		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 		for range maxTitleRows + 1 {
 			// A row that this delimiter cannot split is not the header.

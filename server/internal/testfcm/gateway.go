@@ -22,6 +22,8 @@ import (
 	"machan/server/internal/config"
 )
 
+const accessToken = "issued-by-testfcm"
+
 // Message is the part of a send request that the app depends on.
 type Message struct {
 	Token        string
@@ -40,8 +42,9 @@ type Failure struct {
 	RetryAfter string
 }
 
-// Gateway accepts messages that carry its latest access token.
+// Gateway accepts messages that carry its access token.
 type Gateway struct {
+	*httptest.Server
 	Settings config.FCM
 
 	key              *rsa.PrivateKey
@@ -51,26 +54,37 @@ type Gateway struct {
 	messages         []Message
 }
 
-// Start runs a gateway until the test ends.
-func Start(t *testing.T) *Gateway {
-	t.Helper()
+// Start runs a gateway, and writes its service account file into directory. The caller must call Close.
+func Start(directory string) (*Gateway, error) {
 	key, err := rsa.GenerateKey(rand.Reader, 2048)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	gateway := &Gateway{key: key}
 	router := http.NewServeMux()
 	router.HandleFunc("POST /token", gateway.issueAccessToken)
 	router.HandleFunc("POST /v1/projects/forest/messages:send", gateway.receiveMessage)
-	server := httptest.NewServer(router)
-	t.Cleanup(server.Close)
+	gateway.Server = httptest.NewServer(router)
+	gateway.Settings = config.FCM{CredentialsFile: filepath.Join(directory, "credentials.json"), URL: gateway.URL}
 
-	credentials, err := json.Marshal(map[string]string{
-		"project_id": "forest", "client_email": "push@forest.example", "token_uri": server.URL + "/token",
-		"private_key": string(pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(key)})),
-	})
+	privateKey := pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(key)})
+	credentials := fmt.Appendf(nil, `{"project_id":"forest","client_email":"push@forest.example","token_uri":%q,"private_key":%q}`,
+		gateway.URL+"/token", privateKey)
+	return gateway, os.WriteFile(gateway.Settings.CredentialsFile, credentials, 0o600)
+}
+
+// StartForTest runs a gateway until the test ends.
+func StartForTest(t *testing.T) *Gateway {
+	t.Helper()
+	gateway, err := Start(t.TempDir())
 	require.NoError(t, err)
-	gateway.Settings = config.FCM{CredentialsFile: filepath.Join(t.TempDir(), "credentials.json"), URL: server.URL}
-	require.NoError(t, os.WriteFile(gateway.Settings.CredentialsFile, credentials, 0o600))
+	t.Cleanup(gateway.Close)
 	return gateway
+}
+
+// ListEnvironment returns the NAME=value pairs that point a server at the gateway.
+func (g *Gateway) ListEnvironment() []string {
+	return []string{"FCM_CREDENTIALS_FILE=" + g.Settings.CredentialsFile, "FCM_URL=" + g.Settings.URL}
 }
 
 // FailNext makes the next send request fail.
@@ -104,7 +118,7 @@ func (g *Gateway) issueAccessToken(writer http.ResponseWriter, request *http.Req
 		return
 	}
 	g.accessTokenCount++
-	fmt.Fprintf(writer, `{"access_token":"access-%d","token_type":"Bearer","expires_in":3600}`, g.accessTokenCount)
+	fmt.Fprintf(writer, `{"access_token":%q,"token_type":"Bearer","expires_in":3600}`, accessToken)
 }
 
 func (g *Gateway) receiveMessage(writer http.ResponseWriter, request *http.Request) {
@@ -112,7 +126,7 @@ func (g *Gateway) receiveMessage(writer http.ResponseWriter, request *http.Reque
 	defer g.mutex.Unlock()
 	var body struct{ Message Message }
 	switch {
-	case request.Header.Get("Authorization") != fmt.Sprintf("Bearer access-%d", g.accessTokenCount):
+	case request.Header.Get("Authorization") != "Bearer "+accessToken:
 		writer.WriteHeader(http.StatusUnauthorized)
 	case json.NewDecoder(request.Body).Decode(&body) != nil:
 		writer.WriteHeader(http.StatusBadRequest)

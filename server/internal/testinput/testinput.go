@@ -46,10 +46,24 @@ func BuildPhoto(id uuid.UUID, byteCount int) []byte {
 	return content
 }
 
-// BuildRectangle returns a GeoJSON feature with a name.
+// ListCorners returns the closed ring of a rectangle.
+func ListCorners(west, south, east, north float64) [][2]float64 {
+	return [][2]float64{{west, south}, {east, south}, {east, north}, {west, north}, {west, south}}
+}
+
+// BuildRectangle returns a rectangular GeoJSON feature with a name.
 func BuildRectangle(name string, west, south, east, north float64) string {
-	return fmt.Sprintf(`{"type":"Feature","properties":{"name":%q},"geometry":{"type":"Polygon",`+
-		`"coordinates":[[[%[2]g,%[3]g],[%[4]g,%[3]g],[%[4]g,%[5]g],[%[2]g,%[5]g],[%[2]g,%[3]g]]]}}`, name, west, south, east, north)
+	return BuildPolygon(name, ListCorners(west, south, east, north))
+}
+
+// BuildPolygon returns a GeoJSON feature with a name.
+func BuildPolygon(name string, ring [][2]float64) string {
+	positions := make([]string, len(ring))
+	for index, position := range ring {
+		positions[index] = fmt.Sprintf("[%g,%g]", position[0], position[1])
+	}
+	return fmt.Sprintf(`{"type":"Feature","properties":{"name":%q},"geometry":{"type":"Polygon","coordinates":[[%s]]}}`,
+		name, strings.Join(positions, ","))
 }
 
 // BuildFeatureCollection returns a GeoJSON file.

@@ -59,6 +59,8 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   /** Succeeds when the file does not exist. */
   removeFile(path: string): Promise<void>;
+  /** Removes a camera's or picker's result. */
+  removeTemporaryFile(uri: string): Promise<void>;
   /** Returns an empty array when the directory does not exist. */
   listFileNames(directoryPath: string): Promise<string[]>;
   getFreeBytes(): number | null;

@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+
 import { ApiError, type ApiErrorCode } from "@/api/errors";
 
 export type LocalErrorCode =
@@ -21,6 +23,11 @@ export class LocalError extends Error {
     this.name = "LocalError";
     this.code = code;
   }
+}
+
+/** Words a stored or thrown error code for the user. */
+export function getErrorText(code: string, t: TFunction): string {
+  return t(`errors.${code}`, { defaultValue: t("errors.unexpected") });
 }
 
 export function getErrorCode(error: unknown): AppErrorCode {

@@ -56,10 +56,6 @@ export function isAccuracyGood(accuracyM: number | null | undefined): boolean {
   return (accuracyM ?? Infinity) <= GOOD_ACCURACY_M;
 }
 
-export function canUseFix(fix: LocationFix | null, elapsedSeconds: number): boolean {
-  return isAccuracyGood(fix?.accuracyM) || elapsedSeconds >= FIX_TIMEOUT_SECONDS;
-}
-
 export function createFixLocation({ lat, lng, accuracyM, isMocked }: LocationFix): ReportLocation {
   return {
     lat,

@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { FireDetails, SeizureDetails, WildlifeDetails } from "@/api/types";
 import { formatNumber, formatRupees } from "@/utils/formatNumber";
 
+import type { Draft } from "./draft";
 import { getCompassPoint } from "./geodesy";
 import type { ReportContent } from "./reportForm";
 import { getSpeciesLabel } from "./species";
@@ -25,6 +26,14 @@ export function getReportTitle(report: ReportContent, t: TFunction): string {
     case "fire":
       return t(`fireTitle.${report.details.fireType}`);
   }
+}
+
+/** As specific as the fields that are filled in so far allow. */
+export function getDraftTitle({ type, values }: Draft, t: TFunction): string {
+  if (type === "wildlife" && values.species) return getSpeciesLabel(values.species, t);
+  if (type === "seizure" && values.produceType) return t(`seizureTitle.${values.produceType}`);
+  if (type === "fire" && values.fireType) return t(`fireTitle.${values.fireType}`);
+  return t(`reportName.${type}`);
 }
 
 /** "2.5 ha", "3.4 m³" or "7 animals" */

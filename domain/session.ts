@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { roleValues } from "@/api/types";
@@ -33,6 +34,17 @@ export function isOfflinePeriodOver(session: Session, now: number): boolean {
 
 export function canCallApi(session: Session): boolean {
   return session.status === "active" && !session.user.mustChangePassword;
+}
+
+export function isPasswordChangeRequired(session: Session): boolean {
+  return session.status === "active" && session.user.mustChangePassword;
+}
+
+/** "Sambalpur Division", or "All divisions" for an administrator. */
+export function getScopeLabel({ role, divisionName }: SessionUser, t: TFunction): string {
+  return role === "admin"
+    ? t("session.allDivisions")
+    : t("session.division", { name: divisionName });
 }
 
 export function canReview(session: Session): boolean {

@@ -17,6 +17,7 @@ export const files: FileStore = {
   hasFile: async (path) => getFile(path).exists,
   readBytes: async (path) => getFile(path).bytes(),
   readText: async (path) => getFile(path).text(),
+  removeTemporaryFile: async (uri) => new File(uri).delete(),
   getFreeBytes: () => Paths.availableDiskSpace,
 
   async importFile(sourceUri, path) {

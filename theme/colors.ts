@@ -30,6 +30,7 @@ const LIGHT_COLORS = {
   fireGradientStart: "#C9440B",
   fireGradientEnd: "#A0250C",
   fireOnSummary: "#FFB27D",
+  barOnSummary: "#7FB394",
   danger: "#B91C1C",
   dangerTint: "#FDECEC",
   warning: "#665000",
@@ -42,6 +43,7 @@ const LIGHT_COLORS = {
   hotspotUnder72h: "#F7CB45",
   onHotspot: "#17181A",
   hotspotOlder: "#A3A9B1",
+  gradientHighlight: "rgba(255, 255, 255, 0.18)",
   backdrop: "rgba(11, 11, 13, 0.5)",
 };
 
@@ -81,6 +83,7 @@ const DARK_COLORS: ThemeColors = {
   fireGradientStart: "#C2410C",
   fireGradientEnd: "#96240C",
   fireOnSummary: "#FFB27D",
+  barOnSummary: "#7FB394",
   danger: "#FA8C8C",
   dangerTint: "#331617",
   warning: "#EBD263",
@@ -93,6 +96,7 @@ const DARK_COLORS: ThemeColors = {
   hotspotUnder72h: "#F7CB45",
   onHotspot: "#17181A",
   hotspotOlder: "#A3A9B1",
+  gradientHighlight: "rgba(255, 255, 255, 0.18)",
   backdrop: "rgba(0, 0, 0, 0.7)",
 };
 

@@ -1,3 +1,3 @@
-export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACING = { xs: 4, sm: 8, compact: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const MIN_TOUCH_SIZE = 48;

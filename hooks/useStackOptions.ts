@@ -1,0 +1,5 @@
+import { useColors } from "@/context/ThemeContext";
+
+export function useStackOptions() {
+  return { headerShown: false, contentStyle: { backgroundColor: useColors().pageBackground } };
+}

@@ -37,6 +37,12 @@ body {
   border: 1px solid var(--machan-border);
 }
 
+.logo svg {
+  display: block;
+  width: 40px;
+  color: inherit;
+}
+
 /* Users' text: keeps its line breaks, and wraps even without spaces. */
 .user-text {
   white-space: pre-wrap;

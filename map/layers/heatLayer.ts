@@ -14,7 +14,8 @@ export function createHeatLayer(points: HeatPoint[]): L.Layer {
   const layer = new HeatLayer(points, {
     radius: 13,
     blur: 15,
-    minOpacity: 0.25,
+    // Keeps a lone hotspot visible; among thousands, it would tint the whole state.
+    minOpacity: totalCount < 1000 ? 0.25 : 0.04,
     maxZoom: FULL_INTENSITY_ZOOM,
     // A fixed maximum saturates the whole state in a peak week.
     max: Math.max(1, totalCount * SATURATING_SHARE),

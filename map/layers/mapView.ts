@@ -48,6 +48,7 @@ export function createMapView(container: HTMLElement, options: MapViewOptions) {
   const { bundledState, onHotspotTap, onFireReportTap } = options;
   let configuration = options.configuration;
   let stateBounds = getPolygonBounds(bundledState);
+  let isZooming = false;
   const getLabels = () => configuration.labels;
 
   const map = L.map(container, {
@@ -64,6 +65,7 @@ export function createMapView(container: HTMLElement, options: MapViewOptions) {
     if (container.clientWidth > 0 && container.clientHeight > 0) map.invalidateSize();
   });
   resizeObserver.observe(container);
+  map.on("zoomanim zoomend", ({ type }) => (isZooming = type === "zoomanim"));
 
   const camera = createCamera(map, () => stateBounds);
   const basemapLayer = createBasemapLayer(map, options.sources);
@@ -117,7 +119,9 @@ export function createMapView(container: HTMLElement, options: MapViewOptions) {
 
     destroy() {
       resizeObserver.disconnect();
-      map.remove();
+      // Leaflet ends a zoom animation on a timer, which throws once the map is removed.
+      if (isZooming) map.once("zoomend", () => setTimeout(() => map.remove()));
+      else map.remove();
     },
   };
 }

@@ -6,7 +6,7 @@ const PANE_Z_INDEXES = {
   outerSeas: 175,
   grid: 250,
   boundary: 300,
-  placeLabels: 350,
+  placeLabels: 450,
 };
 
 export function createPane(map: L.Map, name: keyof typeof PANE_Z_INDEXES): string {

@@ -22,6 +22,7 @@ const DIVISIONS_FILE = buildGeoJson(["Hirakud", 83.75, 21.25], ["Rairakhol", 84.
 const GUARD = { name: "Rina Soren", email: "r.soren@forest.example" };
 
 const test = base.extend<{ emptyBackend: Backend }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   emptyBackend: async ({}, provide) => {
     const emptyBackend = await startDashboardBackend("none");
     await provide(emptyBackend);

@@ -39,6 +39,7 @@ export const KORAPUT_POSITION = { lat: 18.75, lng: 82.6 };
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const backend = await startDashboardBackend("accounts");
       await provide(backend);

@@ -1,6 +1,6 @@
-import { Box, Group, Text } from "@mantine/core";
+import { Group, Text } from "@mantine/core";
 
-import logoUrl from "@/assets/brand/logo.svg?no-inline";
+import logoSvg from "@/assets/brand/logo.svg?raw";
 
 import { t } from "../i18n";
 
@@ -8,16 +8,7 @@ import { t } from "../i18n";
 export function Wordmark({ departmentName }: { departmentName: string | undefined }) {
   return (
     <Group gap={10} wrap="nowrap">
-      <Box
-        w={40}
-        h={40}
-        flex="none"
-        style={{
-          background: "currentColor",
-          mask: `url("${logoUrl}") center / contain no-repeat`,
-          printColorAdjust: "exact",
-        }}
-      />
+      <span aria-hidden className="logo" dangerouslySetInnerHTML={{ __html: logoSvg }} />
       <div>
         <Text ff="heading" fz="xl" fw={700} lh={1.2}>
           {t("common.appName")}

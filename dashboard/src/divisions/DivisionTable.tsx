@@ -27,6 +27,10 @@ interface DivisionTableProps {
   onSelect: (name: string) => void;
 }
 
+function revealElement(element: HTMLElement | null) {
+  element?.scrollIntoView({ block: "nearest" });
+}
+
 export function DivisionTable({ divisions, selectedName, onSelect }: DivisionTableProps) {
   const navigate = useNavigate();
   const [renamedDivision, setRenamedDivision] = useState<Division>();
@@ -35,7 +39,14 @@ export function DivisionTable({ divisions, selectedName, onSelect }: DivisionTab
   const columns: Column<Division>[] = [
     {
       header: "Division",
-      renderCell: ({ name, areaKm2 }) => <RowText title={name} caption={formatAreaKm2(areaKm2)} />,
+      renderCell: ({ name, areaKm2 }) => (
+        <div
+          ref={name === selectedName ? revealElement : undefined}
+          style={{ scrollMarginBlock: 56 }}
+        >
+          <RowText title={name} caption={formatAreaKm2(areaKm2)} />
+        </div>
+      ),
     },
     { header: "Staff", align: "right", renderCell: ({ userCount }) => formatNumber(userCount) },
     {

@@ -3,7 +3,6 @@ import { Box } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import dayjs from "dayjs";
 
-import type { FireTrendDay } from "@/api/types";
 import { MINUTE_MS } from "@/utils/duration";
 import { formatNumber } from "@/utils/formatNumber";
 
@@ -15,9 +14,12 @@ import { Panel } from "../common/Panel";
 import { QueryContent } from "../common/QueryContent";
 import { t } from "../i18n";
 import { getColorVariable } from "../theme";
+import { buildTrendRows } from "./trendRows";
 
 /** Up to this many days, the axis names weekdays and each bar carries its value. */
 const MAX_LABELLED_DAY_COUNT = 7;
+/** Beyond this many days, a bar stands for a week. */
+const MAX_DAILY_DAY_COUNT = 31;
 
 const SERIES = [
   {
@@ -40,14 +42,6 @@ const SERIES = [
   },
 ];
 
-function toChartRow(day: FireTrendDay, dateFormat: string) {
-  return {
-    ...day,
-    label: dayjs(day.date).format(dateFormat),
-    forestCount: day.hotspotCount - day.persistentCount,
-  };
-}
-
 export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisionId?: string }) {
   const filter = { ...toPeriod(range, useSession().config.timeZone), divisionId };
   const query = useQuery({
@@ -57,6 +51,7 @@ export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisi
   });
   const dayCount = dayjs(range.to).diff(range.from, "day") + 1;
   const isLabelled = dayCount <= MAX_LABELLED_DAY_COUNT;
+  const isDaily = dayCount <= MAX_DAILY_DAY_COUNT;
   const legendItems = SERIES.map(({ label, color }) => ({
     label,
     symbol: <Box w={12} h={12} bdrs={3} bg={color} />,
@@ -65,7 +60,7 @@ export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisi
   return (
     <Panel
       title="Fire trend"
-      caption="per day"
+      caption={isDaily ? "daily" : "weekly"}
       actions={<Legend items={legendItems} p={0} />}
       flex={1}
       mih={230}
@@ -76,9 +71,9 @@ export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisi
             <BarChart
               pos="absolute"
               inset={0}
-              p="xs"
-              pr="md"
-              data={items.map((day) => toChartRow(day, isLabelled ? "ddd D" : "D MMM"))}
+              py="xs"
+              px={22}
+              data={buildTrendRows(items, isDaily ? 1 : 7, isLabelled ? "ddd D" : "D MMM")}
               dataKey="label"
               series={SERIES}
               valueFormatter={formatNumber}
@@ -88,7 +83,8 @@ export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisi
               textColor={getColorVariable("textSecondary")}
               gridColor={getColorVariable("divider")}
               cursorFill={getColorVariable("surface")}
-              yAxisProps={{ width: 44, tickCount: 3, allowDecimals: false }}
+              xAxisProps={{ minTickGap: isLabelled ? 2 : 20 }}
+              yAxisProps={{ width: "auto", tickCount: 3, allowDecimals: false }}
               barChartProps={{ margin: { top: 18 }, barGap: isLabelled ? 3 : 0 }}
               barProps={({ name }) => ({
                 radius: isLabelled ? 3 : 0,

@@ -6,6 +6,9 @@ import { getAgeBand, toMapHotspot } from "@/domain/hotspot";
 import { HotspotCard } from "./HotspotCard";
 import { useMapView } from "./mapViewContext";
 
+/** The height at the bottom of the map that the details card can cover. */
+const CARD_CLEARANCE_PX = 300;
+
 interface HotspotLayerProps {
   hotspots: Hotspot[] | undefined;
   selectedId: string | undefined;
@@ -13,7 +16,7 @@ interface HotspotLayerProps {
 }
 
 export function HotspotLayer({ hotspots, selectedId, onDeselect }: HotspotLayerProps) {
-  const { setHotspots, setSelection } = useMapView();
+  const { map, setHotspots, setSelection } = useMapView();
   const selectedHotspot = hotspots?.find(({ id }) => id === selectedId);
 
   useEffect(() => {
@@ -25,7 +28,8 @@ export function HotspotLayer({ hotspots, selectedId, onDeselect }: HotspotLayerP
     if (!selectedHotspot) return setSelection(null);
     const ageBand = getAgeBand(selectedHotspot.acquiredAt, Date.now());
     setSelection({ ...selectedHotspot, ageBand, distanceLabel: null, userLabel: "" });
-  }, [setSelection, selectedHotspot]);
+    map.panInside(selectedHotspot, { paddingBottomRight: [0, CARD_CLEARANCE_PX] });
+  }, [map, setSelection, selectedHotspot]);
 
   return selectedHotspot && <HotspotCard hotspot={selectedHotspot} onClose={onDeselect} />;
 }

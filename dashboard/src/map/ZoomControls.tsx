@@ -16,13 +16,11 @@ export function ZoomControls() {
 
   // The wheel scrolls the page until the map is clicked.
   useEffect(() => {
-    const handlers = {
-      focus: () => map.scrollWheelZoom.enable(),
-      blur: () => map.scrollWheelZoom.disable(),
-    };
-    handlers.blur();
-    map.on(handlers as object);
-    return () => void map.off(handlers as object);
+    const toggleWheelZoom = ({ type }: { type: string }) =>
+      type === "focus" ? map.scrollWheelZoom.enable() : map.scrollWheelZoom.disable();
+    map.scrollWheelZoom.disable();
+    map.on("focus blur", toggleWheelZoom);
+    return () => void map.off("focus blur", toggleWheelZoom);
   }, [map]);
 
   return (

@@ -20,22 +20,20 @@ interface StatCardProps {
 
 export function StatCard({ label, icon, tone, to, figure }: StatCardProps) {
   return (
-    <Panel flex="1 1 185px">
+    <Panel flex="1 1 165px">
       <Box component={Link} to={to} className="list-row" display="block" h="100%" px="md" py={14}>
-        <Group justify="space-between" align="flex-start" gap={0} wrap="nowrap">
-          <div>
-            <Text fz={12.5} fw={700} c="dimmed" tt="uppercase" lts="0.02em">
-              {label}
+        <Text fz={12.5} fw={700} c="dimmed" tt="uppercase" lts="0.02em">
+          {label}
+        </Text>
+        <Group justify="space-between" gap={0} wrap="nowrap" h={48}>
+          {figure ? (
+            <Text ff="heading" fz={32} fw={700}>
+              {formatNumber(figure.count)}
             </Text>
-            {figure ? (
-              <Text ff="heading" fz={34} fw={700} lh="48px">
-                {formatNumber(figure.count)}
-              </Text>
-            ) : (
-              <Skeleton role="progressbar" aria-label={label} w={64} h={36} my={6} />
-            )}
-          </div>
-          <IconDisc icon={icon} tone={tone} />
+          ) : (
+            <Skeleton role="progressbar" aria-label={label} w={64} h={36} />
+          )}
+          <IconDisc icon={icon} tone={tone} size={42} />
         </Group>
         <Text size="sm" c="dimmed" mih={21}>
           {figure?.caption}

@@ -11,6 +11,7 @@ import { formatCount } from "../common/format";
 import { Notice } from "../common/Notice";
 import { saveFile } from "../common/saveFile";
 import { showErrorToast } from "../common/toasts";
+import { getColorVariable } from "../theme";
 import { PASSWORDS_FILE_NAME } from "./saveCsv";
 
 export function StaffImportProgress({
@@ -43,6 +44,7 @@ export function StaffImportProgress({
           <Progress
             aria-label="Import progress"
             color="info"
+            bg={getColorVariable("cardBackground")}
             w="40%"
             value={(100 * processedCount) / validCount}
           />

@@ -14,6 +14,7 @@ const OVERVIEW_ZOOMS = { minZoom: 5, maxZoom: 8 };
 const DETAIL_ZOOMS = { minZoom: 9, maxZoom: 12 };
 
 const CLUSTER_RADIUS_PX = 44;
+const CLUSTER_MATCH_SIZE_M = 100;
 const TAP_RADIUS_PX = 24;
 const HOTSPOT_SIZE_PX = 24;
 const VERIFIED_HOTSPOT_SIZE_PX = 28;
@@ -67,11 +68,28 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
     createMarker,
   });
 
-  function getIndex(): HotspotIndex {
-    const zoomRange = map.getZoom() < DETAIL_ZOOMS.minZoom ? OVERVIEW_ZOOMS : DETAIL_ZOOMS;
+  function getIndex(zoom: number): HotspotIndex {
+    const zoomRange = zoom < DETAIL_ZOOMS.minZoom ? OVERVIEW_ZOOMS : DETAIL_ZOOMS;
     const index = indexesByRange.get(zoomRange) ?? buildIndex(hotspots, zoomRange);
     indexesByRange.set(zoomRange, index);
     return index;
+  }
+
+  function getFeatures(bounds: L.LatLngBounds, zoom: number): HotspotFeature[] {
+    return getIndex(zoom).getClusters(
+      [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
+      zoom,
+    );
+  }
+
+  /** A cluster that is still whole at the last overview zoom is looked up again in the detail index. */
+  function getExpansionZoom(clusterId: number, hotspotCount: number, position: L.LatLng): number {
+    const zoom = getIndex(map.getZoom()).getClusterExpansionZoom(clusterId);
+    if (zoom !== DETAIL_ZOOMS.minZoom) return zoom;
+    const properties = getFeatures(position.toBounds(CLUSTER_MATCH_SIZE_M), zoom)[0]?.properties;
+    const isWhole =
+      properties && "cluster_id" in properties && properties.point_count === hotspotCount;
+    return isWhole ? getIndex(zoom).getClusterExpansionZoom(properties.cluster_id) : zoom;
   }
 
   function createMarker({ geometry, properties }: HotspotFeature): L.Marker {
@@ -92,17 +110,16 @@ export function createHotspotLayer(map: L.Map, options: HotspotLayerOptions) {
     return createLabelledMarker(position, `${labels.cluster}: ${properties.point_count}`, {
       icon: createSvgIcon(svg, size),
     }).on("click", () => {
-      options.onClusterTap(position, getIndex().getClusterExpansionZoom(properties.cluster_id));
+      options.onClusterTap(
+        position,
+        getExpansionZoom(properties.cluster_id, properties.point_count, position),
+      );
     });
   }
 
   function getVisibleFeatures(): HotspotFeature[] {
     if (isHeatVisible && map.getZoom() < MIN_MARKER_ZOOM_WITH_HEAT) return [];
-    const bounds = map.getBounds().pad(0.08);
-    return getIndex().getClusters(
-      [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
-      map.getZoom(),
-    );
+    return getFeatures(map.getBounds().pad(0.08), map.getZoom());
   }
 
   function drawMarkers() {

@@ -12,5 +12,5 @@ export function buildDashboard() {
 /** Starts a server that serves the output of `buildDashboard` at `${apiUrl}/dashboard/`. */
 export function startDashboardBackend(seed: ServiceOptions["seed"]): Promise<Backend> {
   const DASHBOARD_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "dashboard/dist");
-  return startBackend({ seed, environment: { DASHBOARD_DIRECTORY } });
+  return startBackend({ seed, environment: { DASHBOARD_DIRECTORY, LOG_LEVEL: "error" } });
 }

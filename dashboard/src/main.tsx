@@ -14,12 +14,15 @@ import { StrictMode } from "react";
 import { createRoot } from "react-dom/client";
 import { RouterProvider } from "react-router";
 
+import logoUrl from "@/assets/brand/logo.svg";
+
 import { queryClient } from "./api/queryClient";
 import { router } from "./router";
 import { resolveCssVariables, theme } from "./theme";
 
 createRoot(document.getElementById("root")!).render(
   <StrictMode>
+    <link rel="icon" href={logoUrl} />
     <MantineProvider
       theme={theme}
       cssVariablesResolver={resolveCssVariables}

@@ -82,7 +82,7 @@ export function FireTrendPanel({ range, divisionId }: { range: DateRange; divisi
               strokeDasharray={0}
               textColor={getColorVariable("textSecondary")}
               gridColor={getColorVariable("divider")}
-              cursorFill={getColorVariable("surface")}
+
               xAxisProps={{ minTickGap: isLabelled ? 2 : 20 }}
               yAxisProps={{ width: "auto", tickCount: 3, allowDecimals: false }}
               barChartProps={{ margin: { top: 18 }, barGap: isLabelled ? 3 : 0 }}

@@ -5,7 +5,7 @@ import { subscribeToValue } from "@/stores/subscribeToValue";
 import { SECOND_MS } from "@/utils/duration";
 
 // Keeps the storage scan out of the start-up path.
-export const MAINTENANCE_DELAY_MS = 5 * SECOND_MS;
+const MAINTENANCE_DELAY_MS = 5 * SECOND_MS;
 
 async function maintainStorage({ unreadableCount, attachmentFiles, queryCache }: UserServices) {
   // An unreadable entry may be the only reference to a photo.
@@ -32,8 +32,10 @@ export function startUserServices(shared: SharedServices, userServices: UserServ
   function resumeWork(): void {
     stopPolling?.();
     if (!canReachServer()) return;
-    void sync.sendAll();
+    const pass = sync.sendAll();
     if (!connectivity.store.getState().isForeground) return;
+    // On a slow link, downloads that nobody is waiting for come after the outbox.
+    void pass.then(() => canReachServer() && userServices.prefetchOfflineData());
     stopPolling = alerts.startPolling();
     reports.invalidateReports();
     void pushRegistration.ensureRegistered();

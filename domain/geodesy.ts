@@ -30,6 +30,17 @@ export function getBearingDeg(from: Position, to: Position): number {
   return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
 }
 
+export function getBounds(positions: Position[]) {
+  const latitudes = positions.map(({ lat }) => lat);
+  const longitudes = positions.map(({ lng }) => lng);
+  return {
+    south: Math.min(...latitudes),
+    north: Math.max(...latitudes),
+    west: Math.min(...longitudes),
+    east: Math.max(...longitudes),
+  };
+}
+
 export function getCompassPoint(bearingDeg: number): CompassPoint {
   return COMPASS_POINTS[Math.round(bearingDeg / 45)] ?? "N";
 }

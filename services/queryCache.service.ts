@@ -40,6 +40,8 @@ export function createQueryCacheService(
         networkMode: "always",
         persister: persister.persisterFn,
         staleTime: 10 * SECOND_MS,
+        // A hidden screen holds no subscription, and must still have its data when it returns.
+        gcTime: Infinity,
         retry: (failureCount, error) =>
           failureCount < 1 && connectivity.isOnline() && isRetryable(error),
       },

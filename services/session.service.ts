@@ -84,7 +84,7 @@ export function createSessionService(device: Device, apiUrl: string) {
 
   async function discardToken({ session, token }: SessionState): Promise<void> {
     if (!session || !token) return;
-    await revocation.queueToken(token);
+    await revocation.queueToken(token).catch((error) => logError("queueing a token failed", error));
     await secureStore.removeItem(getTokenKey(session.user.id));
   }
 
@@ -93,12 +93,14 @@ export function createSessionService(device: Device, apiUrl: string) {
       client.POST("/auth/login", { body }),
     );
     const session = createActiveSession(user);
-    await discardToken(store.getState());
-    await secureStore.setItem(getTokenKey(user.id), token);
-    // A full phone must still be able to sign in and send its reports.
-    await storedSession
-      .write(session)
-      .catch((error) => logError("saving the session failed", error));
+    try {
+      await discardToken(store.getState());
+      await secureStore.setItem(getTokenKey(user.id), token);
+      await storedSession.write(session);
+    } catch (error) {
+      // A full phone must still be able to sign in and send its reports.
+      logError("saving the session failed", error);
+    }
     store.setState({ session, token, isLocked: false });
   }
 

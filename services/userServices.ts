@@ -46,6 +46,7 @@ export async function loadUserServices(shared: SharedServices, userId: string) {
   const queryCache = createQueryCacheService(device, userId, connectivity);
   const reports = createReportsService(device, api, queryCache);
   const hotspots = createHotspotsService({ device, userId, api, canReachServer });
+  const mapData = createMapDataService(api);
   const outbox = createOutboxService(device, userId);
   const drafts = createDraftsService(device, userId, outbox);
   const attachmentFiles = createAttachmentFilesService({ device, userId, drafts, outbox });
@@ -65,11 +66,20 @@ export async function loadUserServices(shared: SharedServices, userId: string) {
     i18n,
     onNewAlerts(newAlerts) {
       reports.invalidateReports();
+      if (newAlerts.some(({ kind }) => kind === "status_changed")) prefetchOfflineData();
       if (newAlerts.some(({ kind }) => kind === "satellite_hotspots")) {
         void hotspots.refreshHotspots({ isForced: true });
       }
     },
   });
+
+  /** Stores what the screens show offline, even if the user has not opened them while online. */
+  function prefetchOfflineData(): void {
+    const { queryClient } = queryCache;
+    void queryClient.prefetchInfiniteQuery(reports.getListQuery({ authorId: userId }));
+    void queryClient.prefetchQuery(mapData.boundariesQuery);
+    void queryClient.prefetchQuery(mapData.fireReportsQuery);
+  }
 
   const loadResults = [await outbox.loadItems(), await drafts.loadDrafts()];
   await alerts.loadInbox();
@@ -88,7 +98,8 @@ export async function loadUserServices(shared: SharedServices, userId: string) {
     alerts,
     /** Typed comments by report id, kept while the user visits other screens. */
     commentTextStore: createStore<Record<string, string>>(() => ({})),
-    mapData: createMapDataService(api),
+    mapData,
+    prefetchOfflineData,
     attachments: createAttachmentsService({ device, userId, settings, drafts, attachmentFiles }),
     submission: createSubmissionService({ device, drafts, outbox, attachmentFiles, sync }),
     retention: createRetentionService({ device, api, outbox, attachmentFiles, sync }),

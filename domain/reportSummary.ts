@@ -67,7 +67,7 @@ export function formatWindDirection(windDirDeg: number, t: TFunction): string {
 function formatWind({ windSpeedMs, windDirDeg }: FireDetails, t: TFunction): string {
   const speed = windSpeedMs === undefined ? "" : formatWindSpeed(windSpeedMs, t);
   const direction = windDirDeg === undefined ? "" : formatWindDirection(windDirDeg, t);
-  return `${speed} ${direction}`.trim();
+  return `${speed}\n${direction}`.trim();
 }
 
 function getWildlifeFields(details: WildlifeDetails, t: TFunction): ReportField[] {

@@ -18,7 +18,8 @@ export function useIsScreenVisible(): boolean {
 }
 
 export function useIsWaitingForWifi(): boolean {
-  const { connectivity, settings } = useServices();
+  const { connectivity, session, settings } = useServices();
+  const isSessionActive = useStore(session.store, (state) => state.session?.status === "active");
   const isCellular = useStore(connectivity.store, (state) => state.connectionType === "cellular");
-  return useStore(settings.store, (state) => state.isWifiOnly) && isCellular;
+  return useStore(settings.store, (state) => state.isWifiOnly) && isCellular && isSessionActive;
 }

@@ -1,5 +1,3 @@
-import { StyleSheet } from "react-native";
-
 import type { AccentTone } from "@/theme";
 
 import { Chip, type ChipOption } from "./Chip";
@@ -21,6 +19,8 @@ export function ChipGroup<Value extends string>({
   tone,
 }: Props<Value>) {
   const isMultiple = Array.isArray(selection);
+  // An even count makes two columns, so that no chip is alone on the last line.
+  const minWidth = options.length % 2 === 0 ? "47%" : "28%";
   return (
     <Row wraps>
       {options.map((option) => (
@@ -31,13 +31,9 @@ export function ChipGroup<Value extends string>({
           tone={tone}
           isSelected={isMultiple ? selection.includes(option.value) : selection === option.value}
           onPress={() => onPress(option.value)}
-          style={styles.chip}
+          style={{ flexGrow: 1, minWidth }}
         />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: "28%" },
-});

@@ -10,7 +10,13 @@ import { StateMessage } from "./StateMessage";
 /** Drafts and the outbox live outside React, so a render error takes none of them with it. */
 export function CrashScreen({ error }: Pick<ErrorBoundaryProps, "error">) {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { device, userStore } = useServices();
+
+  function restartApp(): void {
+    // A cached reply that caused the crash would cause it again after the restart.
+    const cacheCleared = userStore.getState().userServices?.queryCache.persister.removeQueries();
+    void Promise.allSettled([cacheCleared]).then(device.lifecycle.restart);
+  }
 
   useEffect(() => device.logError("the app crashed", error), [device, error]);
 
@@ -21,7 +27,7 @@ export function CrashScreen({ error }: Pick<ErrorBoundaryProps, "error">) {
         tone="warning"
         title={t("crash.title")}
         hint={t("crash.hint")}
-        action={{ label: t("crash.restart"), icon: "refresh", onPress: device.lifecycle.restart }}
+        action={{ label: t("crash.restart"), icon: "refresh", onPress: restartApp }}
       />
     </Page>
   );

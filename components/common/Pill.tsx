@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { useColors } from "@/context/ThemeContext";
-import { RADIUS, SPACING, type Tone, TONES } from "@/theme";
+import { RADIUS, SHADOWS, SPACING, type Tone, TONES } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -12,16 +12,17 @@ interface Props {
   tone: Tone;
   icon?: IconName;
   isOutlined?: boolean;
+  isFloating?: boolean;
 }
 
-export function Pill({ label, tone, icon, isOutlined }: Props) {
+export function Pill({ label, tone, icon, isOutlined, isFloating }: Props) {
   const colors = useColors();
   const { foreground, tint } = TONES[tone];
   const fill = isOutlined
     ? { borderColor: colors[foreground] }
     : { borderColor: colors[tint], backgroundColor: colors[tint] };
   return (
-    <Row gap="xs" style={[styles.pill, fill]}>
+    <Row gap="xs" style={[styles.pill, fill, isFloating && styles.floating]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       <AppText variant="smallBold" color={foreground}>
         {label}
@@ -38,4 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
   },
+  floating: { paddingHorizontal: SPACING.compact, paddingVertical: SPACING.xs, ...SHADOWS.button },
 });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -10,7 +10,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Column, Row } from "@/components/common/Layout";
 import { OfflineMap } from "@/components/map/OfflineMap";
 import { useColors } from "@/context/ThemeContext";
-import { getDistanceM, type Position } from "@/domain/geodesy";
+import { getBounds, getDistanceM, type Position } from "@/domain/geodesy";
 import type { LocationFix } from "@/domain/location";
 import { useBoundaries } from "@/hooks/useBoundaries";
 import { RADIUS, SHADOWS, SPACING } from "@/theme";
@@ -50,6 +50,13 @@ export function LocationMapCard(props: Props) {
     setCamera(createCamera(followedPosition));
   }
 
+  // Without a fix, the user looks for the place within their own division.
+  const divisionCamera = useMemo(() => {
+    const coordinates = boundaries?.division?.coordinates.flat(2);
+    const positions = coordinates?.map(([lng = 0, lat = 0]) => ({ lat, lng }));
+    return positions && ({ kind: "fitBounds", bounds: getBounds(positions) } as const);
+  }, [boundaries]);
+
   function handleReset(): void {
     setCamera(undefined);
     onReset();
@@ -65,7 +72,7 @@ export function LocationMapCard(props: Props) {
       <View style={{ height: mapHeight }}>
         <OfflineMap
           boundaries={boundaries}
-          camera={camera}
+          camera={camera ?? divisionCamera}
           userPosition={fix}
           topInset={SPACING.xxl}
           pin={{ reportType: type, position, isEditable }}

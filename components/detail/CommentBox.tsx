@@ -30,7 +30,7 @@ export function CommentBox({ ref, reportId, isNeededToReject }: Props) {
   return (
     <TextBox
       ref={ref}
-      icon="chatbubble-outline"
+
       label={t("detail.comment")}
       placeholder={t(isNeededToReject ? "detail.commentToReject" : "detail.commentPlaceholder")}
       value={text}

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Hotspot } from "@/api/types";
-import { getDistanceM, type Position } from "@/domain/geodesy";
+import { getBounds, getDistanceM, type Position } from "@/domain/geodesy";
 import { getAgeBand } from "@/domain/hotspot";
 import type { CameraCommand, MapSelection } from "@/map/page/protocol";
 import { formatDistance } from "@/utils/formatNumber";
@@ -30,11 +30,6 @@ export function getSelectionCamera(hotspot: Hotspot, userPosition: Position | nu
   if (!userPosition || getDistanceM(userPosition, hotspot) > MAX_PATROL_DISTANCE_M) {
     return { kind: "center", position: { lat, lng } };
   }
-  const bounds = {
-    south: Math.min(lat, userPosition.lat),
-    north: Math.max(lat, userPosition.lat),
-    west: Math.min(lng, userPosition.lng),
-    east: Math.max(lng, userPosition.lng),
-  };
+  const bounds = getBounds([hotspot, userPosition]);
   return { kind: "fitBounds", bounds, maxZoom: SELECTION_MAX_ZOOM };
 }

@@ -1,4 +1,4 @@
-import { SvgXml } from "react-native-svg";
+import { Image } from "expo-image";
 
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Layout";
@@ -14,7 +14,12 @@ export function LegendEntry({ svg, label, isLarge }: Props) {
   const size = isLarge ? 28 : 18;
   return (
     <Row style={{ gap: isLarge ? 12 : 2 }}>
-      <SvgXml xml={svg} width={size} height={size} />
+      <Image
+        source={`data:image/svg+xml;base64,${btoa(svg)}`}
+        alt=""
+        contentFit="contain"
+        style={{ width: size, height: size }}
+      />
       <AppText variant={isLarge ? "caption" : "smallBold"} maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>

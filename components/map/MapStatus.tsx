@@ -40,10 +40,11 @@ export function MapStatus({ status, sourceWarning, isEmpty }: Props) {
   return (
     <Column gap="xs" style={styles.pills}>
       {status.kind === "loading" && (
-        <Pill tone="info" icon="cloud-download" label={t("map.loading")} />
+        <Pill isFloating tone="info" icon="cloud-download" label={t("map.loading")} />
       )}
       {status.kind === "current" && (
         <Pill
+          isFloating
           tone="brand"
           icon="checkmark-circle"
           label={t("common.updated", { time: status.time })}
@@ -51,14 +52,15 @@ export function MapStatus({ status, sourceWarning, isEmpty }: Props) {
       )}
       {status.kind === "outdated" && (
         <Pill
+          isFloating
           tone="warning"
           icon="cloud-offline"
           label={t(isOnline ? "map.notUpdated" : "map.offline", { time: status.time })}
         />
       )}
-      {sourceWarning && <Pill tone="warning" icon="warning" label={sourceWarning} />}
+      {sourceWarning && <Pill isFloating tone="warning" icon="warning" label={sourceWarning} />}
       {isEmpty && !sourceWarning && status.kind !== "loading" && (
-        <Pill tone="brand" icon="leaf" label={t("map.noHotspots")} />
+        <Pill isFloating tone="brand" icon="leaf" label={t("map.noHotspots")} />
       )}
     </Column>
   );

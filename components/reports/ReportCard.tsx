@@ -17,6 +17,7 @@ interface Props {
   subtitle: string;
   pills: ReactNode;
   note?: string;
+  thumbnail?: ReactNode;
   /** Inside the pressable area. */
   trailing?: ReactNode;
   /** Controls, which a screen reader cannot reach inside the pressable area. */
@@ -34,12 +35,17 @@ export function ReportCard(props: Props) {
         <Touchable style={styles.summary} onPress={props.onPress}>
           <IconDisc icon={REPORT_TYPE_ICONS[type]} tone={type} />
           <Column fills>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="small" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            <Row>
+              <Column fills>
+                <AppText variant="rowTitle" numberOfLines={2}>
+                  {title}
+                </AppText>
+                <AppText variant="small" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              </Column>
+              {props.thumbnail}
+            </Row>
             <Row wraps style={styles.pills}>
               {pills}
             </Row>

@@ -51,7 +51,7 @@ export function ReviewCard({ report, now }: { report: Report; now: number }) {
           ))}
         </>
       }
-      trailing={
+      thumbnail={
         thumbnailAttachmentId !== undefined && (
           <AttachmentThumbnail
             attachment={{ id: thumbnailAttachmentId, reportId: id }}
@@ -66,5 +66,5 @@ export function ReviewCard({ report, now }: { report: Report; now: number }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 52, height: 52, borderRadius: RADIUS.sm },
+  thumbnail: { width: 52, height: 40, borderRadius: RADIUS.sm },
 });

@@ -54,7 +54,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
 
   return (
     <View style={[styles.bar, { bottom }]}>
-      <View style={styles.background}>
+      <View style={[styles.background, { outlineColor: colors.pageBackground }]}>
         <GradientFill tone="brand" radius={RADIUS.pill} />
       </View>
       {renderTab("index")}
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
     bottom: 0,
     height: TAB_BAR_HEIGHT,
     borderRadius: RADIUS.pill,
+    outlineWidth: 2,
+    outlineStyle: "solid",
     ...SHADOWS.floating,
   },
   indicator: { position: "absolute", top: 5, width: 16, height: 4, borderRadius: RADIUS.pill },

@@ -36,6 +36,18 @@ test("counts the chosen division's seizures and their value", async ({
   ).toBeVisible();
 });
 
+test("counts a fire from an earlier day as active today", async ({ page, openPage, clients }) => {
+  await createReport(clients.outsider, URGENT_FIRE, {
+    position: MALKANGIRI_POSITION,
+    ageHours: 30,
+  });
+  await openPage("");
+
+  await chooseOption(page.getByRole("main"), "Division", "Malkangiri");
+
+  await expect(page.getByRole("link", { name: "Fire reports 0 1 fire active now" })).toBeVisible();
+});
+
 test("opens a fire report from its alert", async ({ page, openPage, clients }) => {
   const reportId = await createReport(clients.field, URGENT_FIRE);
   await openPage("", "supervisor");

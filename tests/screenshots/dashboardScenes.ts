@@ -75,6 +75,11 @@ export const REPORT_SCENES: DashboardScene[] = [
 ];
 
 export const STATE_SCENES: DashboardScene[] = [
+  {
+    name: "overview-week",
+    path: "",
+    prepare: (page) => clickButton(page, "Dates").then(() => clickButton(page, "Last 7 days")),
+  },
   { name: "alerts", path: "", prepare: (page) => clickButton(page, /^Alerts/) },
   { name: "date-range", path: "reports", prepare: (page) => clickButton(page, "Dates") },
   { name: "reports-no-match", path: "reports?q=snow+leopard" },

@@ -1,7 +1,7 @@
 /** Queries that several pages share. */
 import { keepPreviousData, queryOptions } from "@tanstack/react-query";
 
-import { MINUTE_MS } from "@/utils/duration";
+import { MINUTE_MS, SECOND_MS } from "@/utils/duration";
 
 import { api, callApi } from "./client";
 
@@ -35,3 +35,12 @@ export const boundariesQuery = queryOptions({
   queryFn: () => callApi(api.GET("/boundaries")),
   staleTime: 10 * MINUTE_MS,
 });
+
+/** Counts of the present state, whatever the period on screen. */
+export function buildReportCountsQuery(divisionId?: string) {
+  return queryOptions({
+    queryKey: ["statistics", "reportCounts", divisionId],
+    queryFn: () => callApi(api.GET("/report-counts", { params: { query: { divisionId } } })),
+    refetchInterval: 30 * SECOND_MS,
+  });
+}

@@ -6,7 +6,8 @@ import { MINUTE_MS } from "@/utils/duration";
 import { formatNumber } from "@/utils/formatNumber";
 
 import { api, callApi } from "../api/client";
-import { formatDuration, formatRupeesCompact } from "../common/format";
+import { buildReportCountsQuery } from "../api/queries";
+import { formatCount, formatDuration, formatRupeesCompact } from "../common/format";
 import { REPORT_TYPE_ICONS, SatelliteIcon, STATUS_ICONS } from "../common/icons";
 import { LoadFailure } from "../common/LoadFailure";
 import { Panel } from "../common/Panel";
@@ -21,22 +22,22 @@ const REPORT_CARDS = [
   { type: "seizure", label: "Seizures" },
 ] as const;
 
-function formatChange(change: number, isSingleDay: boolean): string {
-  const baseline = isSingleDay ? "the day before" : "last period";
-  if (change === 0) return `Same as ${baseline}`;
-  return `${formatNumber(Math.abs(change))} ${change > 0 ? "more" : "fewer"} than ${baseline}`;
-}
-
-function getFigures(statistics: OverviewStatistics, isSingleDay: boolean, now: number) {
+function getFigures(
+  statistics: OverviewStatistics,
+  activeFireCount: number | undefined,
+  isSingleDay: boolean,
+  now: number,
+) {
   const { hotspotCount, previousHotspotCount, oldestSubmittedAt } = statistics;
   return {
     hotspots: {
       count: hotspotCount,
-      caption: formatChange(hotspotCount - previousHotspotCount, isSingleDay),
+      caption: `${formatNumber(previousHotspotCount)} the ${isSingleDay ? "day" : "period"} before`,
     },
     fire: {
       count: statistics.fireReportCount,
-      caption: `${formatNumber(statistics.activeFireCount)} still active`,
+      caption:
+        activeFireCount === undefined ? "" : `${formatCount(activeFireCount, "fire")} active now`,
     },
     wildlife: {
       count: statistics.wildlifeReportCount,
@@ -62,6 +63,8 @@ export function OverviewCounts({ range, filter }: Pick<StatisticsFilters, "range
     queryFn: () => callApi(api.GET("/statistics/overview", { params: { query: filter } })),
     refetchInterval: MINUTE_MS,
   });
+  // Not the period's own count: a fire reported before midnight is still burning after it.
+  const activeFireCount = useQuery(buildReportCountsQuery(filter.divisionId)).data?.activeFireCount;
   if (query.isLoadingError)
     return (
       <Panel>
@@ -69,7 +72,8 @@ export function OverviewCounts({ range, filter }: Pick<StatisticsFilters, "range
       </Panel>
     );
 
-  const figures = query.data && getFigures(query.data, range.from === range.to, now);
+  const figures =
+    query.data && getFigures(query.data, activeFireCount, range.from === range.to, now);
   const { divisionId } = filter;
   return (
     <Group align="stretch">

@@ -23,12 +23,16 @@ export interface AttachmentSlot {
   attachment?: Attachment;
 }
 
-export function getOriginalPosition({ originalLat: lat, originalLng: lng }: ReportDetail) {
-  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+function formatOriginalPosition({
+  originalLat: lat,
+  originalLng: lng,
+  locationEdited,
+}: ReportDetail): string {
+  if (lat !== undefined && lng !== undefined) return formatPosition({ lat, lng });
+  return locationEdited ? "None" : "Same as the location";
 }
 
 export function getLocationFields(report: ReportDetail): ReportField[] {
-  const originalPosition = getOriginalPosition(report);
   const { accuracyM, divisionName = "–" } = report;
   return [
     { label: t("fields.location"), value: formatPosition(report) },
@@ -38,11 +42,7 @@ export function getLocationFields(report: ReportDetail): ReportField[] {
     },
     {
       label: t("fields.originalLocation"),
-      value: originalPosition
-        ? formatPosition(originalPosition)
-        : report.locationEdited
-          ? "None"
-          : "Same as the location",
+      value: formatOriginalPosition(report),
     },
     { label: t("fields.division"), value: divisionName },
   ];

@@ -11,10 +11,9 @@ import {
 } from "react-icons/io5";
 import { NavLink } from "react-router";
 
-import { SECOND_MS } from "@/utils/duration";
 import { formatNumber } from "@/utils/formatNumber";
 
-import { api, callApi } from "../api/client";
+import { buildReportCountsQuery } from "../api/queries";
 import { useSession } from "../auth/sessionContext";
 import { Wordmark } from "../common/Wordmark";
 import { AccountMenu } from "./AccountMenu";
@@ -36,11 +35,7 @@ const ADMIN_LINKS = [
 
 export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
   const { config, isAdmin } = useSession();
-  const { data: submittedCount = 0 } = useQuery({
-    queryKey: ["statistics", "reportCounts"],
-    queryFn: async () => (await callApi(api.GET("/report-counts"))).byStatus.submitted,
-    refetchInterval: 30 * SECOND_MS,
-  });
+  const submittedCount = useQuery(buildReportCountsQuery()).data?.byStatus.submitted ?? 0;
 
   return (
     <nav className={classes.sidebar}>

@@ -697,7 +697,7 @@ components:
     TextFilter:
       name: q
       in: query
-      description: Every word must begin a word of the report's fields or comments.
+      description: Words that the report's fields or comments must all hold. The last may be the start of a word.
       schema: { type: string, maxLength: 200 }
     SensorFilter: { name: sensor, in: query, schema: { $ref: "#/components/schemas/Sensor" } }
     HoursFilter: { name: hours, in: query, schema: { type: integer, minimum: 1, maximum: 8784, default: 168 } }

@@ -10,6 +10,7 @@ CREATE TABLE reports (
   division_id integer REFERENCES divisions,
   -- The author's division when the report was received. Its supervisors read the report too.
   author_division_id integer REFERENCES divisions,
+  second_division_id integer GENERATED ALWAYS AS (nullif(author_division_id, division_id)) STORED,
   captured_at timestamptz NOT NULL,
   received_at timestamptz NOT NULL DEFAULT now(),
   lat double precision NOT NULL,
@@ -43,32 +44,35 @@ CREATE TABLE reports (
   ) STORED
 );
 
--- Lists. A page's ids come from one of these indexes alone, whatever the filter.
-CREATE INDEX reports_by_receipt ON reports (received_at, id) INCLUDE (type, division_id, author_division_id);
-CREATE INDEX reports_by_capture ON reports (captured_at, id) INCLUDE (type, division_id, author_division_id);
-CREATE INDEX reports_by_status_and_receipt ON reports (status, received_at, id)
-  INCLUDE (type, division_id, author_division_id);
-CREATE INDEX reports_by_status_and_capture ON reports (status, captured_at, id)
-  INCLUDE (type, division_id, author_division_id);
-CREATE INDEX reports_by_author ON reports (author_id, received_at);
-CREATE INDEX reports_by_division ON reports (division_id, status, type);
-CREATE INDEX reports_by_author_division ON reports (author_division_id, status, type, division_id);
+-- Lists, in both sort orders. A page's ids come from these indexes alone, whatever the filter.
+CREATE INDEX reports_by_receipt ON reports (received_at, id) INCLUDE (type);
+CREATE INDEX reports_by_capture ON reports (captured_at, id) INCLUDE (type);
+CREATE INDEX reports_by_status_and_receipt ON reports (status, received_at, id) INCLUDE (type);
+CREATE INDEX reports_by_status_and_capture ON reports (status, captured_at, id) INCLUDE (type);
+CREATE INDEX reports_by_division_and_receipt ON reports (division_id, received_at, id) INCLUDE (type, status);
+CREATE INDEX reports_by_division_and_capture ON reports (division_id, captured_at, id) INCLUDE (type, status);
+CREATE INDEX reports_by_second_division_and_receipt ON reports (second_division_id, received_at, id)
+  INCLUDE (type, status, division_id) WHERE second_division_id IS NOT NULL;
+CREATE INDEX reports_by_second_division_and_capture ON reports (second_division_id, captured_at, id)
+  INCLUDE (type, status, division_id) WHERE second_division_id IS NOT NULL;
+CREATE INDEX reports_by_author ON reports (author_id, captured_at);
 CREATE INDEX reports_by_word ON reports USING gin (search_words);
 
 -- Counts and statistics.
-CREATE INDEX reports_active_fires ON reports (division_id, author_division_id) WHERE is_active_fire;
 CREATE INDEX reports_by_closure ON reports (closed_at) WHERE closed_at IS NOT NULL;
+CREATE INDEX reports_by_status ON reports (status);
+CREATE INDEX reports_active_fires ON reports (division_id, second_division_id) WHERE is_active_fire;
 CREATE INDEX reports_fire_statistics ON reports (captured_at)
-  INCLUDE (division_id, author_division_id, acknowledge_seconds, is_active_fire)
+  INCLUDE (division_id, second_division_id, acknowledge_seconds, is_active_fire)
   WHERE type = 'fire' AND status <> 'rejected';
 CREATE INDEX reports_wildlife_statistics ON reports (captured_at)
-  INCLUDE (division_id, author_division_id, animal_count, id, species)
+  INCLUDE (division_id, second_division_id, animal_count, id, species)
   WHERE type = 'wildlife' AND status <> 'rejected';
 CREATE INDEX reports_conflict_statistics ON reports (captured_at)
-  INCLUDE (division_id, author_division_id, species, conflicts)
+  INCLUDE (division_id, second_division_id, species, conflicts)
   WHERE conflicts IS NOT NULL AND status <> 'rejected';
 CREATE INDEX reports_seizure_statistics ON reports (captured_at)
-  INCLUDE (division_id, author_division_id, value_inr)
+  INCLUDE (division_id, second_division_id, value_inr)
   WHERE type = 'seizure' AND status <> 'rejected';
 
 -- Index-only scans need a current visibility map.
@@ -89,7 +93,7 @@ CREATE TABLE attachments (
   location_source text,
   taken_at timestamptz NOT NULL,
   received_at timestamptz NOT NULL,
-  PRIMARY KEY (report_id, id)
+  PRIMARY KEY (report_id, id) INCLUDE (kind, sort_index)
 );
 
 -- The first event, draft to submitted, is derived from the report itself.

@@ -48,7 +48,7 @@ var catalogues = map[api.Locale]catalogue{
 		},
 		statuses: map[api.ReportStatus]string{
 			api.ReportStatusAcknowledged: "संज्ञान लिया",
-			api.ReportStatusActionTaken:  "कार्रवाई की गई",
+			api.ReportStatusActionTaken:  "कार्रवाई हुई",
 			api.ReportStatusClosed:       "बंद",
 			api.ReportStatusRejected:     "अस्वीकृत",
 		},
@@ -69,10 +69,10 @@ var catalogues = map[api.Locale]catalogue{
 			api.AlertKindSatelliteHotspots: "ଉପଗ୍ରହ ନିଆଁ ସତର୍କତା",
 		},
 		statuses: map[api.ReportStatus]string{
-			api.ReportStatusAcknowledged: "ଗ୍ରହଣ କରାଗଲା",
+			api.ReportStatusAcknowledged: "ସ୍ୱୀକୃତ",
 			api.ReportStatusActionTaken:  "ପଦକ୍ଷେପ ନିଆଗଲା",
-			api.ReportStatusClosed:       "ବନ୍ଦ",
-			api.ReportStatusRejected:     "ପ୍ରତ୍ୟାଖ୍ୟାତ",
+			api.ReportStatusClosed:       "ସମାପ୍ତ",
+			api.ReportStatusRejected:     "ଖାରଜ",
 		},
 		reportedBy:       "{actor} ରିପୋର୍ଟ କରିଛନ୍ତି",
 		statusChanged:    "{actor} ସ୍ଥିତି ବଦଳାଇଛନ୍ତି: {status}",

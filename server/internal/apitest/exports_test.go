@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"encoding/csv"
 	"encoding/xml"
+	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -91,14 +93,14 @@ func TestKMLExportKeepsMarkupInert(t *testing.T) {
 func TestExportThatFailsMidwayBreaksConnection(t *testing.T) {
 	f := newFixture(t)
 	input := sambalpur.buildReport(api.ReportTypeWildlife)
-	input.Notes = string(bytes.Repeat([]byte("x"), 4000))
+	input.Notes = strings.Repeat("x", 4000)
 	oldest := f.guard.submit(input)
 	for range 20 {
 		f.guard.submit(input)
 	}
-	f.execute(`UPDATE reports SET details = '{"signs": 1}' WHERE id = ?`, oldest.ID)
+	f.execute("UPDATE reports SET lat = 'NaN' WHERE id = ?", oldest.ID)
 
-	_, err := f.admin.client.Send(t.Context(), "GET", "/exports/reports?format=csv", nil)
+	_, err := f.admin.client.Send(t.Context(), http.MethodGet, "/exports/reports?format=geojson", nil)
 
 	require.Error(t, err)
 }

@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 
+	"gorm.io/gorm"
+
 	"machan/server/internal/api"
 	"machan/server/internal/database"
 	"machan/server/internal/divisions"
@@ -28,7 +30,7 @@ func importGeography(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	service := divisions.Service{DB: db, Contract: apiContract}
+	service := divisions.Service{DB: db, Contract: apiContract, OnBoundaryImported: func(*gorm.DB) error { return nil }}
 	_, boundaryErr := service.ImportBoundary(ctx, divisions.ImportRequest{Content: []byte(testinput.BuildRectangle("State", 83, 21, 86, 22))})
 	_, divisionsErr := service.ImportDivisions(ctx, divisions.ImportRequest{Content: []byte(testinput.BuildFeatureCollection(
 		testinput.BuildRectangle("Angul", 84, 21, 85, 22), testinput.BuildRectangle("Sambalpur", 83, 21, 84, 22),

@@ -95,7 +95,7 @@ func TestPagesHoldEveryReportOnceDespiteEqualTimes(t *testing.T) {
 	}
 }
 
-func TestSearchMatchesWordPrefixesInFieldsAndComments(t *testing.T) {
+func TestSearchMatchesWordsInFieldsAndComments(t *testing.T) {
 	f := newFixture(t)
 	input := sambalpur.buildReport(api.ReportTypeWildlife)
 	input.Notes = "ହାତୀପଲ ଗାଁ ପାଖରେ"

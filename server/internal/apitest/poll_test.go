@@ -13,6 +13,7 @@ import (
 
 	"machan/server/internal/api"
 	"machan/server/internal/firms"
+	"machan/server/internal/testclient"
 	"machan/server/internal/testinput"
 )
 
@@ -158,4 +159,15 @@ func TestPollWithoutBoundarySaysWhatToDo(t *testing.T) {
 	f.poll()
 
 	assert.Contains(t, *f.getFirstSourceHealth().LastError, "Import the state boundary")
+}
+
+func TestBoundaryImportStartsPoll(t *testing.T) {
+	f, source := newPollFixture(t)
+	source.serveText(testinput.BuildFIRMSFile(testinput.BuildDetection(22.5, 83.5, time.Hour)))
+	f.startJobs()
+	waitUntil(t, func() bool { return f.countRows("hotspot_sources") == 1 })
+
+	f.admin.post("/boundary-imports", testclient.NewFileBody(testinput.BuildRectangle("State", 83, 21, 86, 23))).requireSuccess()
+
+	waitUntil(t, func() bool { return f.countRows("hotspots") == 1 })
 }

@@ -82,7 +82,7 @@ func (a *App) buildServices(senders map[api.PushPlatform]push.Sender) {
 	a.Auth = &auth.Service{DB: a.DB, Hasher: hasher}
 	a.Alerts = &alerts.Service{DB: a.DB, Queue: a.queue, Hub: alerts.NewHub(), Senders: senders}
 	a.Hotspots = &hotspots.Service{
-		DB: a.DB, Alerts: a.Alerts, Logger: a.Logger, PollInterval: settings.HotspotPollInterval, TimeZone: timeZone,
+		DB: a.DB, Queue: a.queue, Alerts: a.Alerts, Logger: a.Logger, PollInterval: settings.HotspotPollInterval, TimeZone: timeZone,
 		Sensors: []hotspots.SensorSettings{
 			{Sensor: api.SensorA, Label: settings.SensorLabelA, URLs: settings.HotspotURLsA},
 			{Sensor: api.SensorB, Label: settings.SensorLabelB, URLs: settings.HotspotURLsB},
@@ -90,7 +90,7 @@ func (a *App) buildServices(senders map[api.PushPlatform]push.Sender) {
 	}
 	a.Reports = &reports.Service{DB: a.DB, Contract: a.Contract, Alerts: a.Alerts, Media: a.Media, TimeZone: timeZone}
 	a.Statistics = &statistics.Service{DB: a.DB, TimeZone: timeZone}
-	a.Exports = exports.NewService(a.DB, a.Reports, timeZone)
+	a.Exports = exports.NewService(a.DB, timeZone)
 }
 
 func newSenders(settings *config.Config) (senders map[api.PushPlatform]push.Sender, err error) {

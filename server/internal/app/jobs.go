@@ -20,7 +20,8 @@ func (a *App) RunJobs(ctx context.Context) error { return a.queue.Run(ctx) }
 func (a *App) registerJobs() {
 	a.Alerts.RegisterWorkers()
 	a.UserImports.RegisterWorker()
-	a.Hotspots.SchedulePoll(a.queue)
+	a.Hotspots.SchedulePoll()
+	a.Divisions.OnBoundaryImported = a.Hotspots.EnqueuePoll
 	river.AddWorker(a.queue.Workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArguments]) error {
 		return a.DeleteExpired(ctx)
 	}))

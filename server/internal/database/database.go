@@ -26,6 +26,8 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 	}
 	// Compiling a statistics query takes longer than running it.
 	settings.RuntimeParams["jit"] = "off"
+	// With the default 4 MB, a search for two common words reads most of the table.
+	settings.RuntimeParams["work_mem"] = "32MB"
 
 	pool := stdlib.OpenDB(*settings, stdlib.OptionAfterConnect(scanTimesInUTC))
 	pool.SetMaxOpenConns(maxConnections)

@@ -21,6 +21,8 @@ import (
 type Service struct {
 	DB       *gorm.DB
 	Contract *contract.Contract
+	// OnBoundaryImported runs in the transaction that stores a new state boundary.
+	OnBoundaryImported func(tx *gorm.DB) error
 }
 
 // NameKey is equal for names that differ only in case, spacing or Unicode composition.

@@ -52,6 +52,9 @@ func (s *Service) ImportBoundary(ctx context.Context, request ImportRequest) (re
 		if err != nil {
 			return err
 		}
+		if err := s.OnBoundaryImported(tx); err != nil {
+			return err
+		}
 		return audit.Record(tx, audit.Event{
 			Action: api.AuditActionBoundaryImported, ActorID: request.ActorID,
 			Details: map[string]string{

@@ -3,7 +3,9 @@ package exports
 
 import (
 	"bufio"
+	"cmp"
 	"context"
+	"database/sql"
 	"encoding/json"
 	"fmt"
 	"io"
@@ -24,9 +26,9 @@ const (
 	outputBufferBytes    = 64 << 10
 )
 
-// encoder writes one file format. Write errors persist in the bufio.Writer until its Flush.
+// encoder writes one file format.
 type encoder interface {
-	writeRecord(current *record) error
+	writeRecord(current record) error
 	finish() error
 }
 
@@ -44,14 +46,13 @@ var formats = map[api.ExportFormat]format{
 // Service exports reports.
 type Service struct {
 	db       *gorm.DB
-	reports  *reports.Service
 	timeZone *time.Location
 	slots    *semaphore.Weighted
 }
 
 // NewService returns a Service that writes times in timeZone.
-func NewService(db *gorm.DB, reportService *reports.Service, timeZone *time.Location) *Service {
-	return &Service{db: db, reports: reportService, timeZone: timeZone, slots: semaphore.NewWeighted(maxConcurrentExports)}
+func NewService(db *gorm.DB, timeZone *time.Location) *Service {
+	return &Service{db: db, timeZone: timeZone, slots: semaphore.NewWeighted(maxConcurrentExports)}
 }
 
 // DescribeFile returns the name and the media type of an export made now.
@@ -69,27 +70,35 @@ func (s *Service) Write(ctx context.Context, output io.Writer, user api.User, fo
 	if err := s.recordExport(ctx, user, formatName, filter); err != nil {
 		return err
 	}
-	buffered := bufio.NewWriterSize(output, outputBufferBytes)
-	file, err := formats[formatName].start(buffered)
+	rows, err := selectColumns(reports.QueryMatching(s.db.WithContext(ctx), user, filter), s.timeZone).Rows()
 	if err != nil {
 		return err
 	}
-	current := newRecord(s.timeZone)
-	for report, err := range s.reports.Stream(ctx, user, filter) {
-		if err != nil {
-			return err
-		}
-		if err := current.load(report); err != nil {
+	defer rows.Close()
+	return formats[formatName].writeRows(bufio.NewWriterSize(output, outputBufferBytes), rows)
+}
+
+func (f format) writeRows(output *bufio.Writer, rows *sql.Rows) error {
+	file, err := f.start(output)
+	if err != nil {
+		return err
+	}
+	current, destinations := make(record, len(columns)), make([]any, len(columns))
+	for index := range current {
+		destinations[index] = &current[index]
+	}
+	for rows.Next() {
+		if err := rows.Scan(destinations...); err != nil {
 			return err
 		}
 		if err := file.writeRecord(current); err != nil {
 			return err
 		}
 	}
-	if err := file.finish(); err != nil {
+	if err := rows.Err(); err != nil {
 		return err
 	}
-	return buffered.Flush()
+	return cmp.Or(file.finish(), output.Flush())
 }
 
 func (s *Service) recordExport(ctx context.Context, user api.User, formatName api.ExportFormat, filter reports.Filter) error {

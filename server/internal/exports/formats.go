@@ -6,7 +6,6 @@ import (
 	"encoding/json"
 	"encoding/xml"
 	"strings"
-	"time"
 
 	"machan/server/internal/spreadsheet"
 )
@@ -17,15 +16,18 @@ type csvEncoder struct {
 }
 
 func startCSV(output *bufio.Writer) (encoder, error) {
-	columns := listColumns()
-	writer, err := spreadsheet.NewWriter(output, columns)
-	return &csvEncoder{writer: writer, row: make([]string, len(columns))}, err
+	row := make([]string, len(columns))
+	for index, current := range columns {
+		row[index] = current.name
+	}
+	writer, err := spreadsheet.NewWriter(output, row)
+	return &csvEncoder{writer: writer, row: row}, err
 }
 
-func (e *csvEncoder) writeRecord(current *record) error {
-	for index, value := range current.cells {
-		if e.row[index] = value.text; !value.isLiteral {
-			e.row[index] = spreadsheet.EscapeText(value.text)
+func (e *csvEncoder) writeRecord(current record) error {
+	for index, value := range current {
+		if e.row[index] = value.String; !columns[index].isLiteral {
+			e.row[index] = spreadsheet.EscapeText(value.String)
 		}
 	}
 	return e.writer.Write(e.row)
@@ -46,13 +48,13 @@ func startGeoJSON(output *bufio.Writer) (encoder, error) {
 	return &geoJSONEncoder{output: output}, err
 }
 
-func (e *geoJSONEncoder) writeRecord(current *record) error {
+func (e *geoJSONEncoder) writeRecord(current record) error {
 	properties := map[string]any{}
-	for _, value := range current.cells {
-		if value.text != "" && value.isLiteral {
-			properties[value.column] = json.RawMessage(value.text)
-		} else if value.text != "" {
-			properties[value.column] = value.text
+	for index, value := range current {
+		if value.Valid && columns[index].isLiteral {
+			properties[columns[index].name] = json.RawMessage(value.String)
+		} else if value.Valid {
+			properties[columns[index].name] = value.String
 		}
 	}
 	if _, err := e.output.WriteString(e.separator); err != nil {
@@ -61,7 +63,7 @@ func (e *geoJSONEncoder) writeRecord(current *record) error {
 	e.separator = ","
 	return json.NewEncoder(e.output).Encode(map[string]any{
 		"type":       "Feature",
-		"geometry":   map[string]any{"type": "Point", "coordinates": []float64{current.report.Lng, current.report.Lat}},
+		"geometry":   map[string]any{"type": "Point", "coordinates": []any{properties["longitude"], properties["latitude"]}},
 		"properties": properties,
 	})
 }
@@ -79,7 +81,7 @@ type kmlData struct {
 type kmlPlacemark struct {
 	XMLName     xml.Name  `xml:"Placemark"`
 	Name        string    `xml:"name"`
-	When        time.Time `xml:"TimeStamp>when"`
+	When        string    `xml:"TimeStamp>when"`
 	Data        []kmlData `xml:"ExtendedData>Data"`
 	Coordinates string    `xml:"Point>coordinates"`
 }
@@ -91,17 +93,17 @@ func startKML(output *bufio.Writer) (encoder, error) {
 	return &kmlEncoder{output: output}, err
 }
 
-func (e *kmlEncoder) writeRecord(current *record) error {
-	report := current.report
+func (e *kmlEncoder) writeRecord(current record) error {
+	captureDate, _, _ := strings.Cut(current.getText("captured_at"), " ")
 	placemark := kmlPlacemark{
-		Name:        string(report.Type) + " " + report.CapturedAt.In(current.timeZone).Format(time.DateOnly),
-		When:        report.CapturedAt,
-		Coordinates: formatNumber(report.Lng) + "," + formatNumber(report.Lat),
+		Name:        current.getText("type") + " " + captureDate,
+		When:        captureDate,
+		Coordinates: current.getText("longitude") + "," + current.getText("latitude"),
 	}
-	for _, value := range current.cells {
-		if value.text != "" {
+	for index, value := range current {
+		if value.Valid {
 			// Google Earth renders a value as HTML, so markup is escaped once more than XML requires.
-			placemark.Data = append(placemark.Data, kmlData{Name: value.column, Value: strings.ReplaceAll(value.text, "<", "&lt;")})
+			placemark.Data = append(placemark.Data, kmlData{Name: columns[index].name, Value: strings.ReplaceAll(value.String, "<", "&lt;")})
 		}
 	}
 	encoded, err := xml.Marshal(placemark)

@@ -10,6 +10,7 @@ import (
 	"machan/server/internal/alerts"
 	"machan/server/internal/api"
 	"machan/server/internal/database"
+	"machan/server/internal/jobs"
 )
 
 // SensorSettings names a sensor and its source URLs.
@@ -22,6 +23,7 @@ type SensorSettings struct {
 // Service reads and writes hotspots.
 type Service struct {
 	DB           *gorm.DB
+	Queue        *jobs.Queue
 	Alerts       *alerts.Service
 	Logger       *slog.Logger
 	Sensors      []SensorSettings

@@ -16,7 +16,8 @@ const (
 )
 
 // flagPersistent applies the rule to every hotspot whose window holds a row of this revision, so
-// the result does not depend on the order of imports.
+// the result does not depend on the order of imports. The window is written as a difference to keep
+// the planner on the location index: the time index would return two months of rows for each hotspot.
 func (s *Service) flagPersistent(tx *gorm.DB, revision int64) error {
 	return tx.Exec(`
 		UPDATE hotspots SET is_persistent = true, revision = @revision
@@ -25,8 +26,8 @@ func (s *Service) flagPersistent(tx *gorm.DB, revision int64) error {
 			AND acquired_at < (SELECT max(acquired_at) FROM hotspots WHERE revision = @revision) + make_interval(days => @windowDays)
 			AND (SELECT count(*) >= @minDayCount AND max(day) - min(day) >= @minSpanDays FROM (
 				SELECT DISTINCT (nearby.acquired_at AT TIME ZONE @timeZone)::date AS day FROM hotspots AS nearby
-				WHERE nearby.acquired_at > hotspots.acquired_at - make_interval(days => @windowDays)
-					AND nearby.acquired_at <= hotspots.acquired_at AND `+isNearbySQL+`) AS days)`,
+				WHERE hotspots.acquired_at - nearby.acquired_at BETWEEN '0' AND make_interval(days => @windowDays)
+					AND `+isNearbySQL+`) AS days)`,
 		map[string]any{
 			"revision": revision, "timeZone": s.TimeZone.String(), "windowDays": persistenceWindowDays,
 			"minDayCount": persistenceMinDayCount, "minSpanDays": persistenceMinSpanDays,

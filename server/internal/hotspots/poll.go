@@ -13,7 +13,6 @@ import (
 	"gorm.io/gorm"
 
 	"machan/server/internal/firms"
-	"machan/server/internal/jobs"
 	"machan/server/internal/upstream"
 )
 
@@ -37,10 +36,15 @@ func (w *pollWorker) Work(ctx context.Context, _ *river.Job[pollArguments]) erro
 	return w.service.Poll(ctx)
 }
 
-// SchedulePoll makes queue run Poll at start-up and at every PollInterval.
-func (s *Service) SchedulePoll(queue *jobs.Queue) {
-	river.AddWorker(queue.Workers, &pollWorker{service: s})
-	queue.Schedule(s.PollInterval, pollArguments{})
+// SchedulePoll makes the queue run Poll at start-up and at every PollInterval.
+func (s *Service) SchedulePoll() {
+	river.AddWorker(s.Queue.Workers, &pollWorker{service: s})
+	s.Queue.Schedule(s.PollInterval, pollArguments{})
+}
+
+// EnqueuePoll makes the queue run Poll as soon as tx commits.
+func (s *Service) EnqueuePoll(tx *gorm.DB) error {
+	return s.Queue.Enqueue(tx, river.InsertManyParams{Args: pollArguments{}, InsertOpts: &river.InsertOpts{MaxAttempts: 1}})
 }
 
 // Poll fetches every source. A source's failure is recorded as its state and stops no other.

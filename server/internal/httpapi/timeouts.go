@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"errors"
 	"io"
 	"net/http"
@@ -11,8 +12,12 @@ import (
 	"machan/server/internal/apperror"
 )
 
-// writeChunkBytes takes about 5 s on 2G.
-const writeChunkBytes = 32 << 10
+const (
+	// writeChunkBytes takes about 5 s on 2G.
+	writeChunkBytes = 32 << 10
+	// readBufferBytes saves system calls, since the multipart reader asks for 4 KB at a time.
+	readBufferBytes = 64 << 10
+)
 
 // limitIdleTime gives every read and write its own deadline. A limit on the whole request would
 // have to allow the 40 minutes that 15 MB take on 2G, and so would not stop an idle client.
@@ -23,7 +28,8 @@ func limitIdleTime(next http.Handler, timeout time.Duration) http.Handler {
 		request = request.WithContext(request.Context())
 		if request.Body != http.NoBody {
 			deadlines.extendRead()
-			request.Body = &idleLimitedBody{ReadCloser: request.Body, deadlines: deadlines}
+			buffered := bufio.NewReaderSize(request.Body, int(min(request.ContentLength, readBufferBytes)))
+			request.Body = &idleLimitedBody{Reader: buffered, Closer: request.Body, deadlines: deadlines}
 		}
 		next.ServeHTTP(idleLimitedWriter{ResponseWriter: writer, deadlines: deadlines}, request)
 	})
@@ -39,7 +45,8 @@ func (d idleDeadlines) extendRead()  { _ = d.controller.SetReadDeadline(time.Now
 func (d idleDeadlines) extendWrite() { _ = d.controller.SetWriteDeadline(time.Now().Add(d.timeout)) }
 
 type idleLimitedBody struct {
-	io.ReadCloser
+	io.Reader
+	io.Closer
 	deadlines  idleDeadlines
 	isComplete bool
 }
@@ -50,7 +57,7 @@ func (b *idleLimitedBody) Read(buffer []byte) (int, error) {
 		return 0, io.EOF
 	}
 	b.deadlines.extendRead()
-	byteCount, err := b.ReadCloser.Read(buffer)
+	byteCount, err := b.Reader.Read(buffer)
 	if b.isComplete = errors.Is(err, io.EOF); err != nil && !b.isComplete {
 		return byteCount, apperror.New(api.ErrorCodeRequestTimeout, "request body stalled or was cut off")
 	}

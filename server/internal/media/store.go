@@ -4,6 +4,7 @@ package media
 
 import (
 	"bufio"
+	"cmp"
 	"crypto/sha256"
 	"encoding/hex"
 	"errors"
@@ -22,9 +23,9 @@ import (
 )
 
 const (
-	directoryMode   = 0o750
-	copyBufferBytes = 64 << 10
-	sniffBytes      = 512
+	directoryMode    = 0o750
+	writeBufferBytes = 64 << 10
+	sniffBytes       = 512
 	// abandonedUploadAge is far beyond the time that an upload may go without progress.
 	abandonedUploadAge = 6 * time.Hour
 )
@@ -72,7 +73,7 @@ type Upload struct {
 
 // Receive streams source to a temporary file, and stops as soon as it exceeds maxBytes.
 func (s *Store) Receive(source io.Reader, maxBytes int64) (*Upload, error) {
-	buffered := bufio.NewReaderSize(io.LimitReader(source, maxBytes+1), copyBufferBytes)
+	buffered := bufio.NewReader(io.LimitReader(source, maxBytes+1))
 	head, err := buffered.Peek(sniffBytes)
 	if err != nil && !errors.Is(err, io.EOF) {
 		return nil, err
@@ -81,9 +82,9 @@ func (s *Store) Receive(source io.Reader, maxBytes int64) (*Upload, error) {
 	if upload.file, err = os.CreateTemp(s.incomingDirectory, "upload-"); err != nil {
 		return nil, err
 	}
-	digest := sha256.New()
-	upload.Bytes, err = buffered.WriteTo(io.MultiWriter(upload.file, digest))
-	if err == nil && upload.Bytes > maxBytes {
+	digest, output := sha256.New(), bufio.NewWriterSize(upload.file, writeBufferBytes)
+	upload.Bytes, err = buffered.WriteTo(io.MultiWriter(output, digest))
+	if err = cmp.Or(err, output.Flush()); err == nil && upload.Bytes > maxBytes {
 		err = apperror.New(api.ErrorCodePayloadTooLarge, "attachment size exceeds limit %d bytes", maxBytes)
 	}
 	if err != nil {

@@ -38,7 +38,7 @@ func (report header) newEvent(kind api.AlertKind, actor api.User) alerts.Event {
 	}
 }
 
-// listSupervisors mirrors VisibleTo: the supervisors who can read a report hear about it.
+// listSupervisors mirrors visibleTo: the supervisors who can read a report hear about it.
 func (report header) listSupervisors() (audiences []alerts.Audience) {
 	for _, divisionID := range []*api.DivisionID{report.DivisionID, report.AuthorDivisionID} {
 		if divisionID != nil {

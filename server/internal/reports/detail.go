@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"machan/server/internal/api"
+	"machan/server/internal/apperror"
 )
 
 // submissionEventID is below every stored status event's id.
@@ -18,7 +19,7 @@ const submissionEventID = "0"
 func (s *Service) GetDetail(ctx context.Context, user api.User, id uuid.UUID) (detail api.ReportDetail, err error) {
 	var storedEvents []api.StatusEvent
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if detail.Report, err = getReport(tx, user, id); err != nil {
+		if detail.Report, err = getReport(QueryVisible(tx, user, nil), id, apperror.NotFound("report", id)); err != nil {
 			return err
 		}
 		return cmp.Or(

@@ -2,7 +2,6 @@ package reports
 
 import (
 	"context"
-	"iter"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,11 +13,11 @@ import (
 
 // recentSearchRowCount is how many of the newest reports a text search reads before it turns to
 // the word index.
-const recentSearchRowCount = 5000
+const recentSearchRowCount = 3000
 
 const matchesTextSQL = "search_words @@ ?::tsquery"
 
-// Filter selects reports. Stream ignores its Cursor and Limit.
+// Filter selects reports. QueryMatching ignores its Cursor and Limit.
 type Filter = api.ListReportsParams
 
 type sortKey struct {
@@ -72,14 +71,7 @@ func (s selection) queryCandidates() *gorm.DB {
 // readPage picks a page's ids first, which an index can do alone, and then reads only those rows.
 func (s selection) readPage(matches *gorm.DB) ([]api.Report, error) {
 	ids := matches.Select("reports.id").Order(s.getOrder()).Limit(*s.filter.Limit + 1)
-	page := make([]api.Report, 0, *s.filter.Limit+1)
-	for report, err := range iterateReports(s.db.Table("reports").Where("reports.id = ANY(ARRAY(?))", ids).Order(s.getOrder())) {
-		if err != nil {
-			return nil, err
-		}
-		page = append(page, report)
-	}
-	return page, nil
+	return findReports(s.db.Table("reports").Where("reports.id = ANY(ARRAY(?))", ids).Order(s.getOrder()))
 }
 
 // searchPage chooses the plan itself, because PostgreSQL cannot estimate how common a prefix is.
@@ -113,9 +105,8 @@ func (s *Service) List(ctx context.Context, user api.User, filter Filter) (page 
 	return page, err
 }
 
-// Stream yields every matching report that user may read, newest first, in constant memory.
-func (s *Service) Stream(ctx context.Context, user api.User, filter Filter) iter.Seq2[api.Report, error] {
-	selected := selection{db: s.DB.WithContext(ctx), user: user, filter: filter}
-	return iterateReports(selected.queryCandidates().
-		Scopes(database.WhereSet(matchesTextSQL, buildTextQuery(filter.Q))).Order(selected.getOrder()))
+// QueryMatching starts a query for every matching report that user may read, newest first.
+func QueryMatching(db *gorm.DB, user api.User, filter Filter) *gorm.DB {
+	selected := selection{db: db, user: user, filter: filter}
+	return selected.queryCandidates().Scopes(database.WhereSet(matchesTextSQL, buildTextQuery(filter.Q))).Order(selected.getOrder())
 }

@@ -2,8 +2,8 @@
 package reports
 
 import (
+	"cmp"
 	"database/sql"
-	"iter"
 	"time"
 
 	"github.com/google/uuid"
@@ -26,44 +26,47 @@ type Service struct {
 	TimeZone *time.Location
 }
 
-// VisibleTo is the one authorization rule for reports. Every report query applies it.
-func VisibleTo(user api.User) database.Scope {
+// supervisedReportsSQL lists a report once for each division that supervises it. Unlike an OR of
+// the two columns, it lets PostgreSQL merge two index scans that are already in order.
+const supervisedReportsSQL = `(
+	SELECT division_id supervising_division_id, * FROM reports
+	UNION ALL SELECT second_division_id, * FROM reports) AS reports`
+
+// visibleTo is the one authorization rule for reading reports.
+func visibleTo(user api.User) database.Scope {
 	return func(query *gorm.DB) *gorm.DB {
 		switch user.Role {
 		case api.RoleAdmin:
-			return query
+			return query.Table("reports")
 		case api.RoleSupervisor:
-			return query.Where("reports.division_id = ? OR reports.author_division_id = ?", user.DivisionID, user.DivisionID)
+			return query.Table(supervisedReportsSQL).Where("supervising_division_id = ?", user.DivisionID)
 		default:
-			return query.Where("reports.author_id = ?", user.ID)
+			return queryAuthored(query, user)
 		}
 	}
 }
 
 // QueryVisible starts a query for the reports that user may read, in divisionID if it is set.
 func QueryVisible(db *gorm.DB, user api.User, divisionID *api.DivisionID) *gorm.DB {
-	return db.Table("reports").Scopes(VisibleTo(user), database.WhereSet("reports.division_id = ?", divisionID))
+	return db.Scopes(visibleTo(user), database.WhereSet("reports.division_id = ?", divisionID))
 }
 
-// iterateReports runs a query on the reports table. It scans without reflection, because exports
-// pass through here with hundreds of thousands of rows.
-func iterateReports(query *gorm.DB) iter.Seq2[api.Report, error] {
-	return func(yield func(api.Report, error) bool) {
-		rows, err := query.Select(reportColumns).Joins(reportJoins).Rows()
-		if err != nil {
-			yield(api.Report{}, err)
-			return
-		}
-		defer rows.Close()
-		for rows.Next() {
-			if !yield(scanReport(rows)) {
-				return
-			}
-		}
-		if err := rows.Err(); err != nil {
-			yield(api.Report{}, err)
-		}
+// findReports completes and runs a query on the reports table.
+func findReports(query *gorm.DB) ([]api.Report, error) {
+	rows, err := query.Select(reportColumns).Joins(reportJoins).Rows()
+	if err != nil {
+		return nil, err
 	}
+	defer rows.Close()
+	found := []api.Report{}
+	for rows.Next() {
+		report, err := scanReport(rows)
+		if err != nil {
+			return nil, err
+		}
+		found = append(found, report)
+	}
+	return found, rows.Err()
 }
 
 const (
@@ -89,11 +92,13 @@ func scanReport(rows *sql.Rows) (r api.Report, err error) {
 	return r, err
 }
 
-func getReport(db *gorm.DB, user api.User, id uuid.UUID) (api.Report, error) {
-	for report, err := range iterateReports(QueryVisible(db, user, nil).Where("reports.id = ?", id)) {
-		return report, err
+// getReport reads from query, which must carry the caller's scope.
+func getReport(query *gorm.DB, id uuid.UUID, missingError error) (api.Report, error) {
+	found, err := findReports(query.Where("reports.id = ?", id))
+	if err != nil || len(found) == 0 {
+		return api.Report{}, cmp.Or(err, missingError)
 	}
-	return api.Report{}, apperror.NotFound("report", id)
+	return found[0], nil
 }
 
 // header is the part of a report that the rules for attachments, comments and statuses need.
@@ -121,7 +126,7 @@ func getHeader(query *gorm.DB, id uuid.UUID) (report header, err error) {
 	return report, err
 }
 
-// queryAuthored starts a query for the user's own reports. Sync uses it instead of VisibleTo, so a
+// queryAuthored starts a query for the user's own reports. Sync uses it for every role, so a
 // supervisor who is transferred can still finish sending a report.
 func queryAuthored(db *gorm.DB, user api.User) *gorm.DB {
 	return db.Table("reports").Where("reports.author_id = ?", user.ID)

@@ -2,7 +2,6 @@ package reports
 
 import (
 	"encoding/json"
-	"slices"
 	"strings"
 	"unicode"
 
@@ -27,8 +26,7 @@ func splitWords(text string) []string {
 			words[index] = string(characters[:maxWordLength])
 		}
 	}
-	slices.Sort(words)
-	return slices.Compact(words)
+	return words
 }
 
 // listReportWords returns the words of a report's type, its notes and every text in its details.
@@ -52,13 +50,14 @@ func listReportWords(input api.ReportInput) ([]string, error) {
 	return splitWords(strings.Join(texts, " ")), nil
 }
 
-// buildTextQuery returns a tsquery in which every word is a prefix, or nil if text has no word.
+// buildTextQuery returns a tsquery for all words of text, or nil if it has none. Only the last word,
+// which may still be being typed, is a prefix, because the index finds whole words far faster.
 // Words hold only letters, marks and digits, so none can act as an operator.
 func buildTextQuery(text *string) *string {
 	if text == nil || len(splitWords(*text)) == 0 {
 		return nil
 	}
-	return new(strings.Join(splitWords(*text), ":* & ") + ":*")
+	return new(strings.Join(splitWords(*text), " & ") + ":*")
 }
 
 func addSearchWords(tx *gorm.DB, report header, text string) error {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machan/server/internal/api"
 	"machan/server/internal/apperror"
@@ -28,14 +27,14 @@ func listTransitions(role api.Role, from api.ReportStatus) []api.ReportStatus {
 	}
 }
 
-// ChangeStatus moves a report on. Of two concurrent changes, the second sees the first's result.
+// ChangeStatus moves a report on. Of two concurrent changes, the second fails.
 func (s *Service) ChangeStatus(ctx context.Context, user api.User, id uuid.UUID, input api.StatusInput) error {
 	comment := ""
 	if input.Comment != nil {
 		comment = strings.TrimSpace(*input.Comment)
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		report, err := getHeader(QueryVisible(tx, user, nil).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), id)
+		report, err := getHeader(QueryVisible(tx, user, nil), id)
 		if err != nil {
 			return err
 		}
@@ -60,8 +59,12 @@ func storeStatus(tx *gorm.DB, report header, user api.User, status api.ReportSta
 	if status == api.ReportStatusClosed {
 		assignments["closed_at"] = gorm.Expr("now()")
 	}
-	if err := tx.Table("reports").Where("id = ?", report.ID).Updates(assignments).Error; err != nil {
-		return err
+	update := tx.Table("reports").Where("id = ? AND status = ?", report.ID, report.Status).Updates(assignments)
+	if update.Error != nil {
+		return update.Error
+	}
+	if update.RowsAffected == 0 {
+		return apperror.New(api.ErrorCodeIllegalTransition, "status is no longer %s", report.Status)
 	}
 	err := tx.Exec("INSERT INTO status_events (report_id, from_status, to_status, by_user_id, comment) VALUES (?, ?, ?, ?, nullif(?, ''))",
 		report.ID, report.Status, status, user.ID, comment).Error

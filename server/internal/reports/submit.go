@@ -63,11 +63,9 @@ func (s *Service) Submit(ctx context.Context, submission Submission) (report api
 	if !errors.Is(err, errAlreadyStored) {
 		return report, true, err
 	}
-	identical := queryAuthored(db, submission.Author).Where("reports.id = ? AND content_hash = ?", submission.ID, contentHash)
-	for stored, err := range iterateReports(identical) {
-		return stored, false, err
-	}
-	return report, false, apperror.New(api.ErrorCodeReportConflict, "report %s is stored with different content", submission.ID)
+	report, err = getReport(queryAuthored(db, submission.Author).Where("content_hash = ?", contentHash), submission.ID,
+		apperror.New(api.ErrorCodeReportConflict, "report %s is stored with different content", submission.ID))
+	return report, false, err
 }
 
 // normalizeInput gives equal content equal bytes, whatever its key order, unknown keys or time zone.

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
 
 import { AppText } from "@/components/common/AppText";
@@ -10,7 +10,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Column, Row } from "@/components/common/Layout";
 import { useUserServices } from "@/context/SignedInContext";
 import type { AttachmentView } from "@/domain/reportView";
-import { useLayoutHeight } from "@/hooks/useLayoutHeight";
+
 import { SPACING } from "@/theme";
 import { formatDateTime } from "@/utils/formatDate";
 import { formatPosition } from "@/utils/formatNumber";
@@ -29,8 +29,7 @@ type LoadState = "loaded" | "failed";
 export function PhotoViewer({ photos, initialIndex, onClose }: Props) {
   const { t } = useTranslation();
   const { reports } = useUserServices();
-  const { width } = useWindowDimensions();
-  const [height, onLayout] = useLayoutHeight();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState(initialIndex);
   const [loadStates, setLoadStates] = useState<Record<string, LoadState>>({});
   const photo = photos[index];
@@ -63,7 +62,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props) {
           {t("common.countOfTotal", { value: index + 1, total: photos.length })}
         </AppText>
       </Row>
-      <Column fills onLayout={onLayout}>
+      <Column fills onLayout={(event) => setSize(event.nativeEvent.layout)}>
         <View style={[StyleSheet.absoluteFill, styles.loadState]}>
           {!loadStates[photo.id] && <ActivityIndicator color="white" size="large" />}
           {loadStates[photo.id] === "failed" && (

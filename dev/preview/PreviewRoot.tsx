@@ -1,5 +1,3 @@
-import "./preview.css";
-
 import { Suspense, use } from "react";
 
 import { AppRoot } from "@/bootstrap/AppRoot";
@@ -35,6 +33,7 @@ function SimulatedApp() {
 export function Root() {
   return (
     <>
+      <link rel="stylesheet" href="/preview.css" precedence="default" />
       <div className="phone">
         <Suspense>
           <SimulatedApp />

@@ -8,7 +8,7 @@ CREATE TABLE reports (
   status report_status NOT NULL DEFAULT 'submitted',
   author_id uuid NOT NULL REFERENCES users,
   division_id integer REFERENCES divisions,
-  -- The author's division when the report was received. Its supervisors read the report too.
+  -- A copy of the author's current division, whose supervisors read the report too.
   author_division_id integer REFERENCES divisions,
   second_division_id integer GENERATED ALWAYS AS (nullif(author_division_id, division_id)) STORED,
   captured_at timestamptz NOT NULL,
@@ -55,7 +55,8 @@ CREATE INDEX reports_by_second_division_and_receipt ON reports (second_division_
   INCLUDE (type, status, division_id) WHERE second_division_id IS NOT NULL;
 CREATE INDEX reports_by_second_division_and_capture ON reports (second_division_id, captured_at, id)
   INCLUDE (type, status, division_id) WHERE second_division_id IS NOT NULL;
-CREATE INDEX reports_by_author ON reports (author_id, captured_at);
+CREATE INDEX reports_by_author_and_receipt ON reports (author_id, received_at, id) INCLUDE (type, status, division_id);
+CREATE INDEX reports_by_author_and_capture ON reports (author_id, captured_at, id) INCLUDE (type, status, division_id);
 CREATE INDEX reports_by_word ON reports USING gin (search_words);
 
 -- Counts and statistics.

@@ -5,6 +5,9 @@ import (
 	"errors"
 	"fmt"
 	"net"
+	"os"
+	"os/signal"
+	"syscall"
 
 	"github.com/spf13/cobra"
 	"golang.org/x/sync/errgroup"
@@ -48,6 +51,8 @@ func newServeCommand() *cobra.Command {
 			if len(application.Alerts.Senders) == 0 {
 				application.Logger.WarnContext(ctx, "neither FCM nor APNs is configured: alerts will not wake a closed app")
 			}
+			ctx, stop := signal.NotifyContext(ctx, os.Interrupt, syscall.SIGTERM)
+			defer stop()
 			group, ctx := errgroup.WithContext(ctx)
 			group.Go(func() error { return application.Serve(ctx, listener) })
 			group.Go(func() error { return application.RunJobs(ctx) })

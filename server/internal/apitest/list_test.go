@@ -35,6 +35,16 @@ func TestListCoversEachRolesScope(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{unrelated.ID, filedByVisitor.ID, filedAway.ID}, f.admin.listReportIDs(""))
 }
 
+func TestTransferredSupervisorKeepsOnlyOwnReports(t *testing.T) {
+	f := newFixture(t)
+	f.guard.submit(sambalpur.buildReport(api.ReportTypeWildlife))
+	atHome, away := f.supervisor.submit(sambalpur.buildReport(api.ReportTypeWildlife)), f.supervisor.submit(angul.buildReport(api.ReportTypeWildlife))
+
+	f.admin.updateUser(f.supervisor, object{"divisionId": angul.id}).requireSuccess()
+
+	assert.Equal(t, []uuid.UUID{away.ID, atHome.ID}, f.supervisor.listReportIDs(""))
+}
+
 func TestFiltersNeverWidenScope(t *testing.T) {
 	f := newFixture(t)
 	report := f.admin.submit(angul.buildReport(api.ReportTypeWildlife))
@@ -147,4 +157,13 @@ func TestFireMapOmitsRejectedOldAndNonFireReports(t *testing.T) {
 	f.guard.submit(old)
 
 	require.Empty(t, decode[api.FireReportList](f.admin.get("/fire-reports?hours=24")).Items)
+}
+
+func TestSearchFindsRareWordBehindManyNewerReports(t *testing.T) {
+	f := newFixture(t)
+	oldest := f.guard.submit(sambalpur.buildReport(api.ReportTypeSeizure))
+	f.execute(`INSERT INTO reports (id, type, author_id, division_id, captured_at, lat, lng, notes, details, content_hash, search_words)
+		SELECT gen_random_uuid(), type, author_id, division_id, captured_at, lat, lng, '', details, '', '' FROM reports, generate_series(1, 3001)`)
+
+	assert.Equal(t, []uuid.UUID{oldest.ID}, f.supervisor.listReportIDs("q=timber"))
 }

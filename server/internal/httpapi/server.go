@@ -78,7 +78,11 @@ func (s *Server) NewHandler(registry prometheus.Registerer) (http.Handler, error
 	api.RegisterHandlersWithOptions(engine.Group("", s.guardOperation), handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { s.writeBindingError(c, err) },
 	})
-	return limitIdleTime(gzhttp.GzipHandler(engine), s.Settings.ClientIdleTimeout), nil
+	compress, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return limitIdleTime(compress(engine), s.Settings.ClientIdleTimeout), nil
 }
 
 // copyContext protects handlers from Gin's pooling: database/sql may read a context after the

@@ -126,8 +126,7 @@ func getHeader(query *gorm.DB, id uuid.UUID) (report header, err error) {
 	return report, err
 }
 
-// queryAuthored starts a query for the user's own reports. Sync uses it for every role, so a
-// supervisor who is transferred can still finish sending a report.
+// queryAuthored starts a query for the user's own reports, which are all that sync may touch.
 func queryAuthored(db *gorm.DB, user api.User) *gorm.DB {
 	return db.Table("reports").Where("reports.author_id = ?", user.ID)
 }

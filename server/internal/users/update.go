@@ -42,6 +42,12 @@ func (s *Service) Update(ctx context.Context, actorID *uuid.UUID, id uuid.UUID, 
 		if user, err = getUser(tx, id); err != nil {
 			return err
 		}
+		// A supervisor's scope includes the reports of current staff, and so the supervisor's own.
+		err = tx.Table("reports").Where("author_id = ? AND author_division_id IS DISTINCT FROM ?", id, user.DivisionID).
+			Update("author_division_id", user.DivisionID).Error
+		if err != nil {
+			return err
+		}
 		return recordUpdate(tx, actorID, previous, user)
 	})
 	return user, err

@@ -52,9 +52,10 @@ func CreateSession(db *gorm.DB, userID uuid.UUID) (string, error) {
 // change and a password reset apply to the next request on any replica.
 func (s *Service) Authenticate(ctx context.Context, token string) (session Session, err error) {
 	db := s.DB.WithContext(ctx)
-	err = users.Query(db).Select(users.Columns+", sessions.id AS session_id, expires_at").
-		Joins("JOIN sessions ON sessions.user_id = users.id").
-		Where("token_hash = ? AND expires_at > now()", hashText(token)).Scan(&session).Error
+	err = db.Raw(`
+		SELECT `+users.Columns+`, sessions.id AS session_id, expires_at
+		FROM sessions JOIN users ON users.id = user_id LEFT JOIN divisions ON divisions.id = division_id
+		WHERE token_hash = ? AND expires_at > now()`, hashText(token)).Scan(&session).Error
 	switch {
 	case err != nil:
 		return session, err

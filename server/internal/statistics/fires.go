@@ -4,6 +4,9 @@ import (
 	"context"
 	"time"
 
+	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
+
 	"machan/server/internal/api"
 	"machan/server/internal/database"
 	"machan/server/internal/hotspots"
@@ -20,23 +23,39 @@ func (s *Service) GetFireTrend(ctx context.Context, user api.User, filter Filter
 	if err != nil {
 		return trend, err
 	}
-	// Searching a list of midnights is several times faster than a time zone conversion per row.
 	var dayStarts []time.Time
-	var dates []string
 	year, month, day := filter.From.In(s.TimeZone).Date()
 	for start := time.Date(year, month, day, 0, 0, 0, 0, s.TimeZone); start.Before(filter.To); start = start.AddDate(0, 0, 1) {
-		dayStarts, dates = append(dayStarts, start), append(dates, start.Format(time.DateOnly))
+		dayStarts = append(dayStarts, start)
+		trend.Items = append(trend.Items, api.FireTrendDay{Date: start.Format(time.DateOnly)})
 	}
-	err = selected.db.Raw(`
-		SELECT * FROM unnest(?::text[]) WITH ORDINALITY AS days (date, day_number)
-		LEFT JOIN (?) AS hotspots USING (day_number) LEFT JOIN (?) AS fires USING (day_number) ORDER BY day_number`,
-		database.Array(dates),
-		selected.queryHotspots().Group("day_number").
-			Select("width_bucket(acquired_at, ?::timestamptz[]) AS day_number, "+hotspotCountsSQL, database.Array(dayStarts)),
-		selected.queryReports("type = 'fire'").Group("day_number").
-			Select("width_bucket(captured_at, ?::timestamptz[]) AS day_number, count(*) AS fire_report_count", database.Array(dayStarts)),
-	).Find(&trend.Items).Error
+
+	var hotspotDays, fireDays []struct {
+		api.FireTrendDay
+		DayIndex int
+	}
+	var group errgroup.Group
+	group.Go(func() error {
+		return groupByDay(selected.queryHotspots(), "acquired_at", dayStarts, hotspotCountsSQL).Find(&hotspotDays).Error
+	})
+	group.Go(func() error {
+		return groupByDay(selected.queryReports("type = 'fire'"), "captured_at", dayStarts, "count(*) AS fire_report_count").Find(&fireDays).Error
+	})
+	err = group.Wait()
+	for _, counted := range hotspotDays {
+		trend.Items[counted.DayIndex].HotspotCount = counted.HotspotCount
+		trend.Items[counted.DayIndex].PersistentCount = counted.PersistentCount
+	}
+	for _, counted := range fireDays {
+		trend.Items[counted.DayIndex].FireReportCount = counted.FireReportCount
+	}
 	return trend, err
+}
+
+// groupByDay searches a list of midnights, which spares a time zone conversion per row.
+func groupByDay(query *gorm.DB, timeColumn string, dayStarts []time.Time, aggregates string) *gorm.DB {
+	return query.Select("width_bucket("+timeColumn+", ?::timestamptz[]) - 1 AS day_index, "+aggregates, database.Array(dayStarts)).
+		Group("day_index")
 }
 
 // GetFireStatistics returns an entry for every division that user answers for.
@@ -47,13 +66,13 @@ func (s *Service) GetFireStatistics(ctx context.Context, user api.User, filter F
 	}
 	hotspotCounts := selected.queryHotspots().Group("division_id").
 		Select("division_id AS id, count(verified_at) AS verified_count, " + hotspotCountsSQL)
+	// A median over each division's array spares sorting every report by division first.
 	fireCounts := selected.queryReports("type = 'fire'").Group("division_id").
-		Select(`division_id AS id, count(*) AS fire_report_count,
-			percentile_cont(0.5) WITHIN GROUP (ORDER BY acknowledge_seconds) AS median_acknowledge_seconds`)
+		Select("division_id AS id, count(*) AS fire_report_count, array_agg(acknowledge_seconds) AS delays")
 	err = selected.db.
 		Table("divisions LEFT JOIN (?) hotspots USING (id) LEFT JOIN (?) fires USING (id)", hotspotCounts, fireCounts).
-		Select(`id AS division_id, name AS division_name, hotspot_count, persistent_count, verified_count,
-			fire_report_count, median_acknowledge_seconds`).
+		Select(`id AS division_id, name AS division_name, hotspot_count, persistent_count, verified_count, fire_report_count,
+			(SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY delay) FROM unnest(delays) AS delay) AS median_acknowledge_seconds`).
 		Scopes(database.WhereSet("id = ?", hotspots.GetManagedDivisionID(user)), database.WhereSet("id = ?", filter.DivisionID)).
 		Order("lower(name)").Find(&statistics.Items).Error
 	return statistics, err

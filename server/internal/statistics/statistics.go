@@ -5,6 +5,7 @@ import (
 	"context"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"machan/server/internal/api"
@@ -12,6 +13,8 @@ import (
 	"machan/server/internal/hotspots"
 	"machan/server/internal/reports"
 )
+
+const maxConcurrentQueries = 3
 
 // Service computes statistics.
 type Service struct {
@@ -57,18 +60,22 @@ func (s *Service) GetOverview(ctx context.Context, user api.User, filter Filter)
 	previous := current
 	previous.From, previous.To = filter.From.Add(-filter.To.Sub(filter.From)), filter.From
 
-	err = current.db.Raw(`SELECT * FROM (?) AS hotspots, (?) AS previous_hotspots, (?) AS fires, (?) AS wildlife,
-		(?) AS conflicts, (?) AS seizures, (?) AS submitted`,
-		current.queryHotspots().Select("count(*) AS hotspot_count"),
-		previous.queryHotspots().Select("count(*) AS previous_hotspot_count"),
-		current.queryReports("type = 'fire'").
-			Select("count(*) AS fire_report_count, count(*) FILTER (WHERE is_active_fire) AS active_fire_count"),
-		current.queryReports("type = 'wildlife'").Select("count(*) AS wildlife_report_count"),
-		current.queryReports("conflicts IS NOT NULL").Select("count(*) AS conflict_report_count"),
-		current.queryReports("type = 'seizure'").
-			Select("count(*) AS seizure_report_count, coalesce(sum(value_inr), 0) AS seizure_value_inr"),
-		reports.QueryVisible(current.db, user, filter.DivisionID).Where("status = 'submitted'").
-			Select("count(*) AS submitted_count, min(received_at) AS oldest_submitted_at"),
-	).Scan(&overview).Error
+	// Each query scans an index of its own, so they run side by side.
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentQueries)
+	scanAggregates := func(query *gorm.DB, aggregates string, destinations ...any) {
+		group.Go(func() error { return query.Select(aggregates).Row().Scan(destinations...) })
+	}
+	scanAggregates(current.queryHotspots(), "count(*)", &overview.HotspotCount)
+	scanAggregates(previous.queryHotspots(), "count(*)", &overview.PreviousHotspotCount)
+	scanAggregates(current.queryReports("type = 'fire'"), "count(*), count(*) FILTER (WHERE is_active_fire)",
+		&overview.FireReportCount, &overview.ActiveFireCount)
+	scanAggregates(current.queryReports("type = 'wildlife'"), "count(*)", &overview.WildlifeReportCount)
+	scanAggregates(current.queryReports("conflicts IS NOT NULL"), "count(*)", &overview.ConflictReportCount)
+	scanAggregates(current.queryReports("type = 'seizure'"), "count(*), coalesce(sum(value_inr), 0)",
+		&overview.SeizureReportCount, &overview.SeizureValueINR)
+	scanAggregates(reports.QueryVisible(current.db, user, filter.DivisionID).Where("status = 'submitted'"), "count(*), min(received_at)",
+		&overview.SubmittedCount, &overview.OldestSubmittedAt)
+	err = group.Wait()
 	return overview, err
 }

@@ -35,7 +35,7 @@ func (s *Service) ResetPasswords(ctx context.Context, actorID *uuid.UUID, ids []
 // sorted by division and name, is the only copy of the passwords.
 func IssueTemporaryPasswords(tx *gorm.DB, ids []uuid.UUID) ([]api.TemporaryPassword, error) {
 	var issued []api.TemporaryPassword
-	err := Query(tx).Select("users.id AS user_id, users.name, email, divisions.name AS division_name").
+	err := queryUsers(tx).Select("users.id AS user_id, users.name, email, divisions.name AS division_name").
 		Where("users.id = ANY(?)", database.Array(ids)).Order("divisions.name, users.name").Find(&issued).Error
 	if err != nil {
 		return nil, err

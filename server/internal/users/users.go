@@ -16,7 +16,7 @@ import (
 	"machan/server/internal/passwords"
 )
 
-// Columns selects the fields of api.User from Query.
+// Columns selects the fields of api.User from users joined with divisions.
 const Columns = `users.id, users.name, email, role, users.division_id, divisions.name AS division_name, active,
 	must_change_password, satellite_alerts_muted, last_contact_at, users.created_at`
 
@@ -27,8 +27,7 @@ type Service struct {
 	Hasher   *passwords.Hasher
 }
 
-// Query starts a query for accounts with their division names.
-func Query(db *gorm.DB) *gorm.DB {
+func queryUsers(db *gorm.DB) *gorm.DB {
 	return db.Table("users").Select(Columns).Joins("LEFT JOIN divisions ON divisions.id = users.division_id")
 }
 
@@ -48,7 +47,7 @@ func (s *Service) Get(ctx context.Context, id uuid.UUID) (api.User, error) {
 }
 
 func getUser(db *gorm.DB, id uuid.UUID) (user api.User, err error) {
-	err = Query(db).Where("users.id = ?", id).Take(&user).Error
+	err = queryUsers(db).Where("users.id = ?", id).Take(&user).Error
 	return user, database.TranslateNotFound(err, "user", id)
 }
 
@@ -69,7 +68,7 @@ func (s *Service) List(ctx context.Context, filter api.ListUsersParams) (page ap
 		return page, err
 	}
 	var accounts []api.User
-	err = Query(db).Scopes(conditions...).
+	err = queryUsers(db).Scopes(conditions...).
 		Scopes(database.WhereSet("(lower(users.name), users.id) > (SELECT lower(name), id FROM users WHERE id = ?)", lastID)).
 		Order("lower(users.name), users.id").Limit(*filter.Limit + 1).Find(&accounts).Error
 	if err != nil {

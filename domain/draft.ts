@@ -34,6 +34,17 @@ export function isPhotoMissing(draft: Draft): boolean {
   return filterByKind(draft.attachments, "photo").length < ATTACHMENT_LIMITS[draft.type].minPhotos;
 }
 
+/** Compares what the author has entered. */
+export function hasSameContent(first: Draft, second: Draft): boolean {
+  const serializeContent = ({ location, values, attachments }: Draft) =>
+    JSON.stringify([
+      reportLocationSchema.parse(location),
+      formValuesSchema.parse(values),
+      attachments.map(({ id }) => id),
+    ]);
+  return serializeContent(first) === serializeContent(second);
+}
+
 /** Throws a `ZodError` when the draft's values are invalid. */
 export function buildReportRecord(draft: Draft): ReportRecord {
   const content = REPORT_FORM_SCHEMAS[draft.type].parse(draft.values);

@@ -6,6 +6,7 @@ import {
   getAgeBand,
   getCoveredHotspotIds,
   getTrend,
+  keepHotspotLink,
 } from "./hotspot";
 
 const NOW = Date.parse("2027-03-09T14:20+05:30");
@@ -37,6 +38,15 @@ test("splits the trend's days at midnight in the state's time zone", () => {
     { weekdayIndex: 1, count: 1, persistentCount: 0 },
     { weekdayIndex: 2, count: 1, persistentCount: 1 },
   ]);
+});
+
+test.each([
+  [21.505, "1"],
+  [21.6, undefined],
+])("a fix at latitude %d links to hotspot %s", (lat, expectedId) => {
+  const previous = createHotspotLocation(HOTSPOT, [], null);
+
+  expect(keepHotspotLink(previous, { lat, lng: 84 }).hotspotId).toBe(expectedId);
 });
 
 test("a ground check covers the shown hotspots within 1 km", () => {

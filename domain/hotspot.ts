@@ -129,6 +129,16 @@ export function createHotspotLocation(
   };
 }
 
+/** A guard who has walked to a hotspot and uses the phone's own fix there still confirms it. */
+export function keepHotspotLink(
+  previous: ReportLocation,
+  location: ReportLocation,
+): ReportLocation {
+  const { hotspotId, nearbyHotspotIds } = previous;
+  const isAtHotspot = getDistanceM(previous, location) <= VERIFICATION_RADIUS_M;
+  return isAtHotspot ? { ...location, hotspotId, nearbyHotspotIds } : location;
+}
+
 function getVerification({ verificationOutcome }: Hotspot): HotspotVerification {
   if (!verificationOutcome) return "none";
   return verificationOutcome === "fire_confirmed" ? "confirmed" : "dismissed";

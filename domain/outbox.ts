@@ -92,6 +92,13 @@ export function getUnsyncedReports(items: OutboxItem[]): ReportItem[] {
   return items.filter(isReportItem).filter((item) => !isSynced(item));
 }
 
+/** A refused comment or ground check does not count: its subject can be out of the user's reach. */
+export function countPendingItems(items: OutboxItem[]): number {
+  return items.filter(
+    (item) => !isSynced(item) && (isReportItem(item) || item.syncError?.isRetryable !== false),
+  ).length;
+}
+
 export function isUnsentFire(item: ReportItem): boolean {
   return item.record.type === "fire" && !item.isRecordAccepted;
 }

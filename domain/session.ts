@@ -6,7 +6,7 @@ import { DAY_MS } from "@/utils/duration";
 
 export const OFFLINE_SESSION_DAYS = 30;
 
-export const sessionUserSchema = z.object({
+const sessionUserSchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string(),

@@ -7,7 +7,7 @@ export function useIsOnline(): boolean {
   return useStore(useServices().connectivity.store, (state) => state.connectionType !== "none");
 }
 
-export function useIsForeground(): boolean {
+function useIsForeground(): boolean {
   return useStore(useServices().connectivity.store, (state) => state.isForeground);
 }
 

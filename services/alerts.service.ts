@@ -71,8 +71,8 @@ export function createAlertsService({ device, userId, api, i18n, onNewAlerts }: 
     const shownIds = [...(await push.listPresentedAlertIds()), ...store.getState().readIds];
     const unshownAlerts = alerts.filter(({ id }) => !shownIds.includes(id));
     if (lifecycle.isForeground()) {
-      const bannerAlert = unshownAlerts.find(isUrgentAlert) ?? unshownAlerts[0];
-      if (bannerAlert) store.setState({ bannerAlert });
+      const candidates = unshownAlerts.concat(store.getState().bannerAlert ?? []);
+      store.setState({ bannerAlert: candidates.find(isUrgentAlert) ?? candidates[0] ?? null });
       return;
     }
     for (const alert of unshownAlerts) {

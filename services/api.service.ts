@@ -7,11 +7,12 @@ import {
   unwrapResult,
 } from "@/api/client";
 import { ApiError, parseErrorResponse, throwNetworkError } from "@/api/errors";
-import type { Device, UploadRequest } from "@/device/types";
+import type { Device, Unsubscribe, UploadRequest } from "@/device/types";
 import { SECOND_MS } from "@/utils/duration";
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const UPLOAD_IDLE_TIMEOUT_MS = 60 * SECOND_MS;
+const MAX_TIMER_LATENESS_MS = 5 * SECOND_MS;
 
 type SendRequest<Data> = (client: ApiClient) => Promise<ApiResult<Data>>;
 
@@ -44,11 +45,17 @@ export function createApiService({ device, apiUrl, getToken, onError }: Dependen
     const token = getToken();
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    let cancelTimeout = device.clock.startTimer(abortRequest, timeoutMs);
+    let cancelTimeout: Unsubscribe | undefined;
     function restartTimeout(): void {
-      cancelTimeout();
-      cancelTimeout = device.clock.startTimer(abortRequest, timeoutMs);
+      const dueAt = device.clock.getTime() + timeoutMs;
+      cancelTimeout?.();
+      cancelTimeout = device.clock.startTimer(() => {
+        // A late timer means that the app was suspended, while the system may have kept uploading.
+        if (device.clock.getTime() - dueAt > MAX_TIMER_LATENESS_MS) restartTimeout();
+        else abortRequest();
+      }, timeoutMs);
     }
+    restartTimeout();
     signal?.addEventListener("abort", abortRequest);
     try {
       return await sendRequest(controller.signal, restartTimeout);
@@ -56,7 +63,7 @@ export function createApiService({ device, apiUrl, getToken, onError }: Dependen
       if (error instanceof ApiError) onError?.(error, token);
       throw error;
     } finally {
-      cancelTimeout();
+      cancelTimeout?.();
       signal?.removeEventListener("abort", abortRequest);
     }
   }

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { ReportType } from "@/api/types";
 import type { Device } from "@/device/types";
-import { type Draft, draftSchema } from "@/domain/draft";
+import { type Draft, draftSchema, hasSameContent } from "@/domain/draft";
 import type { ReportLocation } from "@/domain/location";
 import { DEFAULT_FORM_VALUES } from "@/domain/reportForm";
 import { createCollectionStore } from "@/stores/collectionStore";
@@ -21,7 +21,7 @@ export function createDraftsService(device: Device, userId: string, outbox: Outb
   async function loadDrafts(): Promise<{ unreadableCount: number }> {
     const { values, unreadableCount } = await table.readAll();
     store.putItems(values);
-    // Submit writes the outbox item and then removes the draft; the app may have died in between.
+    // Submit writes the outbox item and then removes the draft; the process can end in between.
     for (const { id, revision } of values) {
       const submittedRevision = outbox.getReportItem(id)?.draft.revision ?? -1;
       if (revision <= submittedRevision) await removeDraft(id);
@@ -60,9 +60,15 @@ export function createDraftsService(device: Device, userId: string, outbox: Outb
     });
   }
 
-  function updateDraft(id: string, changes: Partial<Draft>): Promise<boolean> {
-    const draft = getDraft(id);
-    return saveDraft({ ...draft, ...changes, revision: draft.revision + 1 });
+  async function updateDraft(id: string, changes: Partial<Draft>): Promise<boolean> {
+    const previousDraft = getDraft(id);
+    const draft = { ...previousDraft, ...changes, revision: previousDraft.revision + 1 };
+    const submittedDraft = outbox.getReportItem(id)?.draft;
+    if (!submittedDraft || !hasSameContent(draft, submittedDraft)) return saveDraft(draft);
+    // An edit without a change is not kept, since it could later be filed as a second report.
+    await removeDraft(id);
+    saveFailureStore.setState({ [id]: false });
+    return true;
   }
 
   async function removeDraft(id: string): Promise<void> {

@@ -61,6 +61,14 @@ test("keeps the cached hotspots when a refresh fails", async () => {
   expect(await refreshIds({ isForced: true })).toEqual(["1"]);
 });
 
+test("repeats an alert's refresh until it succeeds", async () => {
+  const { refreshIds } = await createFeedFixture([{ ids: ["1"] }, null, { ids: ["2"] }]);
+
+  await refreshIds({ isForced: true });
+
+  expect(await refreshIds()).toEqual(["1", "2"]);
+});
+
 test("downloads everything again when a cached page is missing", async () => {
   const { phone, cursors, refreshIds } = await createFeedFixture([{ ids: ["1"] }, { ids: ["1"] }]);
   phone.entries.delete("keyValue:users/guard/hotspotPages/0");

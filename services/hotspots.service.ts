@@ -35,6 +35,7 @@ export function createHotspotsService({ device, userId, api, canReachServer }: D
   const cache = createHotspotCacheService(device, userId);
   const mutex = new Mutex();
   let isCacheLoaded = false;
+  let isRefreshRequested = false;
 
   function publishCache(): void {
     store.setState({ hotspots: cache.getHotspots(), feed: cache.getFeed() });
@@ -58,7 +59,7 @@ export function createHotspotsService({ device, userId, api, canReachServer }: D
     }
   }
 
-  /** Fetches at most once in 15 minutes unless `isForced`. */
+  /** Fetches at most once in 15 minutes unless `isForced`, which holds until a fetch succeeds. */
   function refreshHotspots({ isForced = false } = {}): Promise<void> {
     return mutex.runExclusive(async () => {
       if (!isCacheLoaded) {
@@ -66,12 +67,15 @@ export function createHotspotsService({ device, userId, api, canReachServer }: D
         isCacheLoaded = true;
         publishCache();
       }
-      const isDue = isForced || isRefreshDue(cache.getFeed().fetchedAt, device.clock.getTime());
+      isRefreshRequested ||= isForced;
+      const isDue =
+        isRefreshRequested || isRefreshDue(cache.getFeed().fetchedAt, device.clock.getTime());
       if (!isDue || !canReachServer()) return store.setState({ activity: "idle" });
 
       store.setState({ activity: "loading" });
       try {
         await fetchChanges();
+        isRefreshRequested = false;
         publishCache();
         store.setState({ activity: "idle" });
       } catch {

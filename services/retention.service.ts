@@ -22,7 +22,7 @@ interface Dependencies {
 }
 
 /**
- * Looks after synced items. It queues again what the server has lost in a restore from backup, and
+ * Maintains synced items. It queues again what the server has lost in a restore from backup, and
  * removes a local copy after 30 days, only once the server has just confirmed its own.
  */
 export function createRetentionService(dependencies: Dependencies) {

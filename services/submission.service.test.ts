@@ -23,6 +23,15 @@ test("keeps the edit of an accepted report as a new draft", async () => {
   ]);
 });
 
+test("keeps no draft for an edit without a change", async () => {
+  const { phone } = await createServiceFixture();
+  const id = await submitReport(phone);
+
+  await phone.user.drafts.updateDraft(id, { wind: { windSpeedMs: 3, windDirDeg: 90 } });
+
+  expect(phone.user.drafts.store.getItems()).toEqual([]);
+});
+
 describe("an edit after a lost response", () => {
   async function removePhotoAfterLostResponse() {
     const fixture = await createServiceFixture();

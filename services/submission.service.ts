@@ -107,7 +107,7 @@ export function createSubmissionService(dependencies: Dependencies) {
     void sync.sendAll();
   }
 
-  /** Gives up the file that failed, and queues `comment` to tell the reviewer. */
+  /** Skips the attachment whose upload failed, and queues `comment` to tell the reviewer. */
   async function skipFailedAttachment(reportId: string, comment: string): Promise<void> {
     const attachmentId = outbox.getReportItem(reportId)?.syncError?.attachmentId;
     if (!attachmentId) return;

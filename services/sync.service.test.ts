@@ -109,6 +109,24 @@ test("tries a report that failed 10 times again on reconnection", async () => {
   expect(getState(id)).toBe("synced");
 });
 
+test("retries without backoff a request that was in flight during a reconnection", async () => {
+  const { phone, id, getState } = await submitWithFaults([FAULTS.noReply]);
+
+  await phone.setState({ connectionType: "wifi" });
+  await phone.advanceTime(15 * SECOND_MS);
+
+  expect(getState(id)).toBe("synced");
+});
+
+test("extends an upload's timeout once after the app was suspended", async () => {
+  const { phone, id } = await submitWithFaults([passThrough, FAULTS.noReply], { photoCount: 1 });
+
+  await phone.setState({ clockOffsetMs: 10 * MINUTE_MS });
+  await phone.advanceTime(MINUTE_MS);
+
+  expect(phone.user.sync.store.getState().uploadItemId).toBe(id);
+});
+
 test("ignores the backoff when the app returns to the foreground", async () => {
   const { phone, id, getState } = await submitWithFaults([FAULTS.serverError]);
 
@@ -169,6 +187,16 @@ describe("with Wi-Fi only", () => {
 
   test("holds everything on mobile data", async () => {
     expect((await submitOnCellular()).api.deliveries).toEqual([]);
+  });
+
+  test("keeps retrying on mobile data after Send now", async () => {
+    const { api, phone, id, getState } = await submitOnCellular();
+    api.faults = [FAULTS.lostRequest];
+
+    await phone.user.sync.sendAll({ overridesWifiOnly: true });
+    await phone.advanceTime(30 * SECOND_MS);
+
+    expect(getState(id)).toBe("synced");
   });
 
   test("sends on Wi-Fi", async () => {

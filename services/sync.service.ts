@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Device, Unsubscribe } from "@/device/types";
 import { getErrorCode } from "@/domain/errors";
-import { getPendingAttachments, getSyncState } from "@/domain/outbox";
+import { getPendingAttachments, getSyncState, type OutboxItem } from "@/domain/outbox";
 import { getRetryDelayMs, isRetryable, isSessionError } from "@/domain/retry";
 import { getNextRecordItem, getNextUploadItem } from "@/domain/sendOrder";
 
@@ -55,6 +55,7 @@ export function createSyncService(dependencies: Dependencies) {
   /** The items in backoff, with their retry timers. A failed item has no timer. */
   const retryTimers = new Map<string, Unsubscribe | null>();
   let hasUnreportedDelivery = false;
+  let backoffResetCount = 0;
   let isStopped = false;
 
   function canSend({ overridesWifiOnly = false }: PassOptions): boolean {
@@ -63,37 +64,47 @@ export function createSyncService(dependencies: Dependencies) {
     return connectionType === "wifi" || overridesWifiOnly || !settings.store.getState().isWifiOnly;
   }
 
-  function endBackoff(itemId: string): void {
-    retryTimers.delete(itemId);
-    void runPass({});
+  function startBackoff(item: OutboxItem, options: PassOptions): void {
+    function retryItem(): void {
+      retryTimers.delete(item.id);
+      void runPass(options);
+    }
+    const hasFailed = getSyncState(item) === "failed";
+    retryTimers.set(
+      item.id,
+      hasFailed ? null : device.clock.startTimer(retryItem, getRetryDelayMs(item.failureCount)),
+    );
   }
 
+  /** Returns the updated item, unless the failure does not count. */
   async function recordFailure(itemId: string, error: unknown, attachmentId?: string) {
     const item = outbox.store.getState()[itemId];
-    if (!item || isStopped || isSessionError(error)) return;
+    if (!item || isStopped || isSessionError(error)) return undefined;
     const code = getErrorCode(error);
     if (code === "unexpected") device.logError(`sending item ${itemId} failed`, error);
 
-    const failureCount = item.failureCount + 1;
-    const failedItem = {
-      ...item,
-      failureCount,
-      syncError: { code, isRetryable: isRetryable(error), attachmentId },
-    };
-    const cancelTimer =
-      getSyncState(failedItem) === "failed"
-        ? null
-        : device.clock.startTimer(() => endBackoff(itemId), getRetryDelayMs(failureCount));
-    retryTimers.set(itemId, cancelTimer);
+    const syncError = { code, isRetryable: isRetryable(error), attachmentId };
+    const failedItem = { ...item, failureCount: item.failureCount + 1, syncError };
     await outbox.saveProgress(failedItem);
+    return failedItem;
   }
 
-  async function recordOutcome(request: Promise<void>, itemId: string, attachmentId?: string) {
+  async function recordOutcome(
+    request: Promise<void>,
+    options: PassOptions,
+    itemId: string,
+    attachmentId?: string,
+  ): Promise<void> {
+    const initialResetCount = backoffResetCount;
     try {
       await request;
       hasUnreportedDelivery = true;
     } catch (error) {
-      await outbox.runExclusive(() => recordFailure(itemId, error, attachmentId));
+      const failedItem = await outbox.runExclusive(() =>
+        recordFailure(itemId, error, attachmentId),
+      );
+      // A pass that was requested meanwhile, as on a new connection, must try this item too.
+      if (failedItem && backoffResetCount === initialResetCount) startBackoff(failedItem, options);
     }
   }
 
@@ -107,7 +118,7 @@ export function createSyncService(dependencies: Dependencies) {
       const item = getNextRecordItem(outbox.store.getItems(), retryTimers);
       if (!item) break;
       store.setState({ recordItemId: item.id });
-      await recordOutcome(delivery.sendRecord(item), item.id);
+      await recordOutcome(delivery.sendRecord(item), options, item.id);
     }
     store.setState({ recordItemId: null });
   }
@@ -121,7 +132,7 @@ export function createSyncService(dependencies: Dependencies) {
       const upload = delivery.uploadAttachment(item, attachment, (uploadFraction) =>
         store.setState({ uploadFraction }),
       );
-      await recordOutcome(upload, item.id, attachment.id);
+      await recordOutcome(upload, options, item.id, attachment.id);
     }
     store.setState({ uploadItemId: null, uploadFraction: 0 });
   }
@@ -136,6 +147,7 @@ export function createSyncService(dependencies: Dependencies) {
   function clearBackoff(): void {
     retryTimers.forEach((cancelTimer) => cancelTimer?.());
     retryTimers.clear();
+    backoffResetCount += 1;
   }
 
   /** Tries every item now, whatever its backoff, except those that the API has refused. */

@@ -21,7 +21,8 @@ export default function SignedInLayout() {
         <Stack screenOptions={screenOptions}>
           <Stack.Protected guard={hasAccess}>
             <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="compose" />
+            {/* The iOS back swipe would leave all three steps, and competes with dragging the pin. */}
+            <Stack.Screen name="compose" options={{ gestureEnabled: false }} />
             <Stack.Screen name="report/[id]" />
             <Stack.Screen name="alerts" />
           </Stack.Protected>

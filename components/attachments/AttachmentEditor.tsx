@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AttachmentKind } from "@/api/types";
@@ -29,6 +29,8 @@ interface Props {
   /** The source other than the camera. */
   pickerButton: ButtonProps;
   highlightsMissingPhoto?: boolean;
+  /** A question that replaces the buttons until it is answered. */
+  prompt?: ReactNode;
 }
 
 /** A draft's photos or its documents, with the buttons that add and remove them. */
@@ -59,9 +61,9 @@ export function AttachmentEditor(props: Props) {
     isDisabled: cameraPermission.isDenied || isStorageLow,
     onPress: openCamera,
   };
-  const buttons = items.length < maxCount && (
-    <ButtonRow isCompact buttons={[cameraButton, pickerButton]} />
-  );
+  const buttons =
+    props.prompt ??
+    (items.length < maxCount && <ButtonRow isCompact buttons={[cameraButton, pickerButton]} />);
 
   return (
     <Column gap="sm">

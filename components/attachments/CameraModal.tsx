@@ -55,10 +55,13 @@ export function CameraModal({ draft, kind, onClose }: Props) {
   const canCapture = cameraState === "ready" && !capture.isPending && attached.length < maxCount;
   const captureError = capture.isError ? getErrorText(getErrorCode(capture.error), t) : undefined;
 
+  // On Android, a capture never settles once its camera is unmounted.
+  const closeWhenIdle = () => capture.isPending || onClose();
+
   return (
-    <DarkModal onClose={onClose}>
+    <DarkModal onClose={closeWhenIdle}>
       <Row isSpread style={styles.bar}>
-        <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        <IconButton icon="close" label={t("common.close")} onPress={closeWhenIdle} />
         <Pill {...gpsIndicator} />
         <IconButton
           role="switch"

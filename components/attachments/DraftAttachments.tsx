@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { Notice } from "@/components/common/Notice";
 import { useServices } from "@/context/AppContext";
 import { useUserServices } from "@/context/SignedInContext";
 import type { PickedImage } from "@/device/types";
@@ -45,6 +45,28 @@ export function DraftAttachments({ draft, highlightsMissingPhoto }: Props) {
     else addImages.mutate(images);
   }
 
+  function confirmImages(): void {
+    addImages.mutate(imagesToConfirm);
+    setImagesToConfirm([]);
+  }
+
+  // Not a dialog: iOS cannot present one while its picker is still closing.
+  const positionWarning = (
+    <Notice
+      isAnnounced
+      icon={{ material: "map-marker-question" }}
+      tone="warning"
+      title={t("attachments.noLocationTitle", {
+        count: countImagesWithoutPosition(imagesToConfirm),
+      })}
+      text={t("attachments.noLocationText")}
+      buttons={[
+        { label: t("common.cancel"), variant: "secondary", onPress: () => setImagesToConfirm([]) },
+        { label: t("attachments.noLocationConfirm"), onPress: confirmImages },
+      ]}
+    />
+  );
+
   return (
     <>
       <AttachmentEditor
@@ -52,6 +74,7 @@ export function DraftAttachments({ draft, highlightsMissingPhoto }: Props) {
         draft={draft}
         cameraPermission={cameraPermission}
         highlightsMissingPhoto={highlightsMissingPhoto}
+        prompt={imagesToConfirm.length > 0 ? positionWarning : undefined}
         pickerButton={{
           label: t("attachments.gallery"),
           icon: "images-outline",
@@ -73,19 +96,6 @@ export function DraftAttachments({ draft, highlightsMissingPhoto }: Props) {
             isLoading: addPdf.isPending,
             onPress: addPdf.mutate,
           }}
-        />
-      )}
-      {imagesToConfirm.length > 0 && (
-        <ConfirmDialog
-          icon={{ material: "map-marker-question" }}
-          tone="warning"
-          title={t("attachments.noLocationTitle", {
-            count: countImagesWithoutPosition(imagesToConfirm),
-          })}
-          text={t("attachments.noLocationText")}
-          confirmLabel={t("attachments.noLocationConfirm")}
-          onConfirm={() => addImages.mutate(imagesToConfirm)}
-          onClose={() => setImagesToConfirm([])}
         />
       )}
     </>

@@ -17,7 +17,7 @@ import { Touchable } from "./Touchable";
 
 export interface ButtonProps {
   label: string;
-  onPress(): void;
+  onPress?(): void;
   variant?: "primary" | "secondary" | "destructive";
   tone?: AccentTone;
   icon?: IconName;

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useStore } from "zustand";
 
@@ -26,6 +26,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.text);
     return device.clock.startTimer(
       () => toastStore.setState({ toast: null }),

@@ -12,7 +12,7 @@ const TIMING = { duration: 100 };
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  onPress(): void;
+  onPress?(): void;
 }
 
 /** The press feedback of every control. */
@@ -22,7 +22,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
 
   function handlePress(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
-    onPress();
+    onPress?.();
   }
 
   return (

@@ -14,6 +14,7 @@ import type { Position } from "@/domain/geodesy";
 import {
   createFixLocation,
   FIX_TIMEOUT_SECONDS,
+  type LocationFix,
   moveLocation,
   type ReportLocation,
 } from "@/domain/location";
@@ -36,17 +37,19 @@ export function LocationPicker({ type, savedLocation, onConfirm }: LocationPicke
   const { fix, permission, isEnabled } = useLiveLocation();
   const remainingSeconds = useCountdown(FIX_TIMEOUT_SECONDS);
   const [keptLocation, setKeptLocation] = useState(savedLocation);
-  const [pinPosition, setPinPosition] = useState<Position>();
+  // Keeps the fix from the time of the move, in case the live one is lost afterwards.
+  const [movedPin, setMovedPin] = useState<{ position: Position; fix: LocationFix | null }>();
 
   const hasTimedOut = remainingSeconds === 0;
-  const baseLocation = keptLocation ?? (fix && createFixLocation(fix));
-  const location = pinPosition ? moveLocation(baseLocation, pinPosition) : baseLocation;
+  const baseFix = fix ?? movedPin?.fix ?? null;
+  const baseLocation = keptLocation ?? (baseFix && createFixLocation(baseFix));
+  const location = movedPin ? moveLocation(baseLocation, movedPin.position) : baseLocation;
   const isUsable =
     location !== null && (!location.lowAccuracy || hasTimedOut || keptLocation !== undefined);
 
   function resetToFix(): void {
     setKeptLocation(undefined);
-    setPinPosition(undefined);
+    setMovedPin(undefined);
   }
 
   const footer = (
@@ -88,9 +91,9 @@ export function LocationPicker({ type, savedLocation, onConfirm }: LocationPicke
         type={type}
         position={location}
         fix={fix}
-        followedPosition={pinPosition ? null : location}
+        followedPosition={movedPin ? null : location}
         isEditable={location !== null || hasTimedOut}
-        onPinMove={setPinPosition}
+        onPinMove={(position) => setMovedPin({ position, fix: baseFix })}
         onReset={resetToFix}
       />
       <AccuracyCard fix={fix} hasTimedOut={hasTimedOut} />

@@ -28,12 +28,7 @@ export function LocationStep(props: LocationPickerProps) {
   const footer = (
     <>
       <ErrorText text={t("location.required")} isCentered />
-      <Button
-        icon="lock-closed"
-        label={t("location.useFix")}
-        isDisabled
-        onPress={location.requestPermission}
-      />
+      <Button icon="lock-closed" label={t("location.useFix")} isDisabled />
     </>
   );
   return (

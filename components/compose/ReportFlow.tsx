@@ -9,6 +9,7 @@ import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { navigateBack, PageHeader } from "@/components/common/PageHeader";
 import { useUserServices } from "@/context/SignedInContext";
+import { keepHotspotLink } from "@/domain/hotspot";
 import type { ReportLocation } from "@/domain/location";
 import { useBackHandler } from "@/hooks/useBackHandler";
 import { useDraft } from "@/hooks/useOutbox";
@@ -31,8 +32,11 @@ export function ReportFlow({ draftId, type }: { draftId: string; type: ReportTyp
   const [step, setStep] = useState<FlowStep>(draft ? "details" : "location");
 
   function saveLocation(location: ReportLocation): void {
-    if (draft) void drafts.updateDraft(draftId, { location });
-    else void drafts.createDraft(draftId, type, location);
+    if (draft) {
+      void drafts.updateDraft(draftId, { location: keepHotspotLink(draft.location, location) });
+    } else {
+      void drafts.createDraft(draftId, type, location);
+    }
     setStep("details");
   }
 

@@ -6,6 +6,7 @@ import { DraftAttachments } from "@/components/attachments/DraftAttachments";
 import { useIsAttaching } from "@/components/attachments/useIsAttaching";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { ErrorText } from "@/components/common/ErrorText";
+import { Notice } from "@/components/common/Notice";
 import { PageBody } from "@/components/common/PageBody";
 import { useUserServices } from "@/context/SignedInContext";
 import { buildReportRecord, type Draft, isPhotoMissing } from "@/domain/draft";
@@ -65,6 +66,14 @@ export function ReviewStep({ draft, onSaveDraft, onEdit }: Props) {
 
   return (
     <PageBody footer={footer}>
+      {draft.isUnsentEdit && (
+        <Notice
+          tone="warning"
+          icon="copy"
+          title={t("compose.secondReportTitle")}
+          text={t("compose.secondReportText")}
+        />
+      )}
       <RecordSummary record={buildReportRecord(draft)} onEdit={onEdit} />
       <DraftAttachments draft={draft} highlightsMissingPhoto />
     </PageBody>

@@ -7,7 +7,7 @@ import { Divider } from "@/components/common/Divider";
 import { Icon } from "@/components/common/Icon";
 import { Row } from "@/components/common/Layout";
 import { useColors } from "@/context/ThemeContext";
-import { getUnsyncedReports } from "@/domain/outbox";
+import { countPendingItems } from "@/domain/outbox";
 import { useIsOnline } from "@/hooks/useConnectivity";
 import { useOutboxItems } from "@/hooks/useOutbox";
 import { RADIUS, SPACING, TONES } from "@/theme";
@@ -19,7 +19,7 @@ export function StatusStrip() {
   const colors = useColors();
   const isOnline = useIsOnline();
   const gpsIndicator = useGpsIndicator();
-  const pendingCount = getUnsyncedReports(useOutboxItems()).length;
+  const pendingCount = countPendingItems(useOutboxItems());
 
   const indicators: Indicator[] = [
     isOnline

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Notice } from "@/components/common/Notice";
 import { SessionNotice } from "@/components/home/SessionNotice";
 import { useSession, useUserServices } from "@/context/SignedInContext";
-import { isSynced } from "@/domain/outbox";
+import { countPendingItems } from "@/domain/outbox";
 import { useIsWaitingForWifi } from "@/hooks/useConnectivity";
 import { useOutboxItems } from "@/hooks/useOutbox";
 import { SPACING } from "@/theme";
@@ -14,7 +14,7 @@ export function QueueNotice() {
   const { t } = useTranslation();
   const { sync } = useUserServices();
   const isPaused = useSession().status !== "active";
-  const hasUnsyncedItems = !useOutboxItems().every(isSynced);
+  const hasUnsyncedItems = countPendingItems(useOutboxItems()) > 0;
   const isHeld = useIsWaitingForWifi() && hasUnsyncedItems;
   if (!isPaused && !isHeld) return null;
 

@@ -17,7 +17,7 @@ export const files: FileStore = {
   hasFile: async (path) => getFile(path).exists,
   readBytes: async (path) => getFile(path).bytes(),
   readText: async (path) => getFile(path).text(),
-  removeTemporaryFile: async (uri) => new File(uri).delete(),
+
   getFreeBytes: () => Paths.availableDiskSpace,
 
   async importFile(sourceUri, path) {
@@ -36,6 +36,11 @@ export const files: FileStore = {
   async removeFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+  },
+
+  async removeTemporaryFile(uri) {
+    // A URI outside the cache could be the user's own gallery original.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   },
 
   async listFileNames(directoryPath) {

@@ -52,6 +52,18 @@ test("dragging the pin marks the location edited and keeps the original fix", as
   });
 });
 
+test("a dragged pin keeps its original fix after the GPS is lost", async () => {
+  const { phone, map, getLocation } = await openLocationStep({ lat: 21.5 });
+  await screen.findByText("Good fix");
+  await map.postToApp({ type: "pinMoved", position: PIN });
+
+  await setPhoneState(phone, { hasFix: false });
+  await advanceTime(phone, MINUTE_MS);
+  await pressControls("Use this fix");
+
+  expect(getLocation().originalLat).toBe(21.5);
+});
+
 test("without a fix or a pin the step stays blocked after 60 s", async () => {
   const { phone } = await openLocationStep({ hasFix: false });
 

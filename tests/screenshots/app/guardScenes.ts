@@ -56,9 +56,14 @@ async function captureOtherReports(scene: Scene) {
   await scene.waitForText(pdf.name);
   await scrollToEnd();
   await captureScreen("seizure-form-documents");
+  page.once("filechooser", (chooser) => chooser.setFiles("assets/brand/icon.png"));
+  await tapControls(t("attachments.gallery"));
+  await scene.findControl(t("attachments.noLocationConfirm")).scrollIntoViewIfNeeded();
+  await captureScreen("gallery-without-location");
   await tapControls(t("compose.steps.review"));
   await captureScreen("seizure-review-no-photo");
   await tapControls(t("compose.saveDraft"));
+  await scene.waitForText(t("compose.draftSaved"));
 }
 
 /** A guard files three reports offline, restarts the app and gets them through. */

@@ -37,6 +37,10 @@ function assertAcknowledged(reply: unknown, expectedId: string): void {
   }
 }
 
+function ignoreNotFound(error: unknown): undefined {
+  if (!hasErrorCode(error, "not_found")) throw error;
+}
+
 function buildUploadFields({ record }: ReportItem, attachment: LocalAttachment) {
   const { mime, kind, takenAt, captureSource, locationSource, sha256 } = attachment;
   const lat = String(attachment.lat ?? record.lat);
@@ -121,23 +125,18 @@ export function createDeliveryService({ device, api, drafts, outbox }: Dependenc
     if (!(await files.hasFile(localPath))) {
       throw new LocalError("file_missing", `attachment file ${localPath} does not exist`);
     }
-    const fields = buildUploadFields(item, attachment);
-    try {
-      const reply = await api.uploadFile(localPath, getAttachmentPath(item.id, id), {
-        mime,
-        fields,
-        onProgress,
-      });
-      assertAcknowledged(reply, id);
-    } catch (error) {
-      if (!hasErrorCode(error, "not_found")) throw error;
-      // The server was restored from a backup that lacks the record. The retry sends it again.
-      await updateReport(item, async () => ({
-        isRecordAccepted: false,
-        uploadedAttachmentIds: [],
-      }));
-      throw new ApiError("network_error", `server no longer holds report ${item.id}`);
+    const request = { mime, fields: buildUploadFields(item, attachment), onProgress };
+    const uploadFile = () =>
+      api.uploadFile(localPath, getAttachmentPath(item.id, id), request).catch(ignoreNotFound);
+
+    let reply = await uploadFile();
+    if (reply === undefined) {
+      // The server was restored from a backup that lacks the record, and so all of its files.
+      await updateReport(item, async () => ({ uploadedAttachmentIds: [] }));
+      await sendReportRecord(item);
+      reply = await uploadFile();
     }
+    assertAcknowledged(reply, id);
     await updateReport(item, async ({ uploadedAttachmentIds }) => ({
       uploadedAttachmentIds: [...uploadedAttachmentIds, id],
     }));

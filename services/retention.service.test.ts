@@ -21,6 +21,16 @@ test("sends a report again, with its photo and comment, after the server has los
   expect(api.reports.get(id)).toEqual(expected);
 });
 
+test("sends the record again when the server has lost it before the first photo", async () => {
+  const { api, phone, getState } = await createServiceFixture();
+  api.faults = [(handleRequest) => handleRequest().finally(() => api.reports.clear())];
+
+  const id = await submitReport(phone, { photoCount: 1 });
+
+  expect(getState(id)).toBe("synced");
+  expect(api.reports.get(id).files.size).toBe(1);
+});
+
 test("uploads a photo again after the server has lost only the file", async () => {
   const { api, phone } = await createServiceFixture();
   const id = await submitReport(phone, { photoCount: 1 });

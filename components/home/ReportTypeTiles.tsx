@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: SPACING.md,
     paddingVertical: 14,
-    paddingLeft: SPACING.compact,
+    paddingLeft: 10,
     paddingRight: 2,
     borderRadius: RADIUS.lg,
     ...SHADOWS.button,

@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push("pmtiles", "bin");
+config.resolver.assetExts.push("pmtiles", "bin", "geojson");
 
 module.exports = config;

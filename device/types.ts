@@ -3,6 +3,7 @@ import type { ComponentType, Ref } from "react";
 import type { ExifTags } from "@/domain/exif";
 import type { LocationFix } from "@/domain/location";
 import type { ImageSize } from "@/domain/photo";
+import type { MapAsset } from "@/map/page/protocol";
 
 export type Unsubscribe = () => void;
 
@@ -157,11 +158,7 @@ export interface Sharing {
 
 export interface MapAssets {
   /** A null `length` reads to the end. A range past the end is truncated. */
-  readRange(
-    asset: "basemap" | "hillshade",
-    offset: number,
-    length: number | null,
-  ): Promise<Uint8Array>;
+  readRange(asset: MapAsset, offset: number, length: number | null): Promise<Uint8Array>;
 }
 
 /** Everything that needs the hardware or the operating system. */

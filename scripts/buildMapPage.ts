@@ -16,7 +16,7 @@ const { outputFiles } = buildSync({
   write: false,
   target: ["chrome87", "safari16"],
   // Leaflet's style sheet names images for controls that the page does not use.
-  loader: { ".geojson": "text", ".png": "empty" },
+  loader: { ".png": "empty" },
 });
 
 function getOutputText(extension: string): string {

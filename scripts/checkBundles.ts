@@ -4,11 +4,9 @@ import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
-import { MEGABYTE } from "../utils/formatNumber";
-
 const OUTPUT_DIRECTORY = "dist";
-const MAX_BUNDLE_BYTES = 6 * MEGABYTE;
-const MAX_ASSET_BYTES = 5 * MEGABYTE;
+const MAX_BUNDLE_BYTES = 6_000_000;
+const MAX_ASSET_BYTES = 5_000_000;
 
 interface PlatformFiles {
   bundle: string;

@@ -2,7 +2,7 @@ import { PMTiles } from "pmtiles";
 
 import type { BasemapSources } from "../layers/basemapLayer";
 import { postToApp } from "./bridge";
-import type { MapAsset } from "./protocol";
+import type { MapAsset, MapPolygon } from "./protocol";
 
 function decodeBase64(base64: string): ArrayBuffer {
   const binary = atob(base64);
@@ -38,9 +38,14 @@ export function createAssetReader() {
     loadHillshadeUrl: async () => `data:image/webp;base64,${await readRange("hillshade", 0, null)}`,
   };
 
+  async function readStateOutline(): Promise<MapPolygon> {
+    const bytes = decodeBase64(await readRange("stateOutline", 0, null));
+    return JSON.parse(new TextDecoder().decode(bytes)).geometry;
+  }
+
   function completeRead(requestId: number, base64: string | null) {
     pendingReads.get(requestId)?.(base64);
   }
 
-  return { sources, completeRead };
+  return { sources, readStateOutline, completeRead };
 }

@@ -1,6 +1,1 @@
 declare module "*.css";
-
-declare module "*.geojson" {
-  const text: string;
-  export default text;
-}

@@ -1,14 +1,13 @@
 import "./page.css";
 
-import stateGeoJson from "@/assets/map/state.geojson";
-
 import { createMapView, type MapView } from "../layers/mapView";
 import { createAssetReader } from "./assetReader";
 import { addAppListener, postToApp } from "./bridge";
-import type { AppMessage, MapConfiguration, MapHotspot } from "./protocol";
+import type { AppMessage, MapConfiguration, MapHotspot, MapPolygon } from "./protocol";
 
 const container = document.body.appendChild(document.createElement("main"));
 const assetReader = createAssetReader();
+let bundledState: MapPolygon;
 let mapView: MapView | null = null;
 let receivedHotspots: MapHotspot[] = [];
 
@@ -16,7 +15,7 @@ function createPageMapView(configuration: MapConfiguration): MapView {
   return createMapView(container, {
     configuration,
     sources: assetReader.sources,
-    bundledState: JSON.parse(stateGeoJson).geometry,
+    bundledState,
     onHotspotTap: (hotspotId) => postToApp({ type: "hotspotTapped", hotspotId }),
     onFireReportTap: (reportId) => postToApp({ type: "fireReportTapped", reportId }),
     onPinMove: (position) => postToApp({ type: "pinMoved", position }),
@@ -47,21 +46,21 @@ function applyMessage(view: MapView, message: AppMessage) {
       return view.setSelection(message.selection);
     case "moveCamera":
       return view.moveCamera(message.command);
-    case "rangeRead":
-      return assetReader.completeRead(message.requestId, message.base64);
   }
 }
 
 addAppListener((message) => {
-  if (mapView) applyMessage(mapView, message);
+  if (message.type === "rangeRead") assetReader.completeRead(message.requestId, message.base64);
+  else if (mapView) applyMessage(mapView, message);
   else if (message.type === "configure") mapView = createPageMapView(message.configuration);
   else throw new Error(`message "${message.type}" arrived before "configure"`);
 });
 
 // A WebView loads before it is laid out, and Leaflet cannot fit bounds into a size of zero.
-const sizeObserver = new ResizeObserver(() => {
+const sizeObserver = new ResizeObserver(async () => {
   if (container.clientWidth === 0 || container.clientHeight === 0) return;
   sizeObserver.disconnect();
+  bundledState = await assetReader.readStateOutline();
   postToApp({ type: "ready" });
 });
 sizeObserver.observe(container);

@@ -18,7 +18,7 @@ import type {
 
 export type * from "../layers/types";
 
-export type MapAsset = "basemap" | "hillshade";
+export type MapAsset = "basemap" | "hillshade" | "stateOutline";
 
 export type AppMessage =
   | { type: "configure"; configuration: MapConfiguration }
